@@ -1,0 +1,69 @@
+import { ScrollView, View } from 'react-native';
+import { Text } from './Text';
+import { makeStyles, radius, space, useTheme } from './theme';
+import { Touchable } from './Touchable';
+
+/**
+ * Filter chips drawn as a binder's index tabs. They stand on the top edge of the sheet that follows.
+ * @template {string} Key
+ * @param {{
+ *   label: string,
+ *   tabs: { key: Key, label: string, tone?: import('./theme').Tone, count?: number }[],
+ *   selected: Key,
+ *   onSelect: (key: Key) => void,
+ * }} props
+ */
+export function IndexTabs({ label, tabs, selected, onSelect }) {
+  const { tones } = useTheme();
+  const styles = useStyles();
+  return (
+    <View>
+      <View style={styles.edge} />
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+        <View role="tablist" aria-label={label} style={styles.tabs}>
+          {tabs.map(({ key, label: name, tone = 'accent', count }) => {
+            const chosen = key === selected;
+            return (
+              <Touchable
+                key={key}
+                role="tab"
+                aria-selected={chosen}
+                onPress={() => onSelect(key)}
+                style={[styles.tab, chosen ? styles.chosen : { backgroundColor: tones[tone].wash }]}
+              >
+                {chosen && <View style={[styles.cap, { backgroundColor: tones[tone].text }]} />}
+                <Text variant="detail" weight={chosen ? 'bold' : 'semibold'} color={tone}>
+                  {name}
+                </Text>
+                {count !== undefined && (
+                  <Text variant="caption" tabular color={tone}>
+                    {count}
+                  </Text>
+                )}
+              </Touchable>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  edge: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 1, backgroundColor: colors.rule },
+  tabs: { flexDirection: 'row', gap: space.xs, paddingHorizontal: space.lg },
+  tab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    borderTopLeftRadius: radius.tab,
+    borderTopRightRadius: radius.tab,
+    overflow: 'hidden',
+  },
+  chosen: { backgroundColor: colors.sheet, borderBottomColor: colors.sheet },
+  cap: { position: 'absolute', top: 0, left: 0, right: 0, height: 3 },
+}));
