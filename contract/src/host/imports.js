@@ -4,6 +4,23 @@ import { route } from '../route.js';
 
 export const GUEST_LIST_EXTENSIONS = ['.csv', '.tsv', '.txt', '.xlsx'];
 
+/** For a text file whose letters the preview shows wrongly. A short file gives detection little to go on. */
+export const GUEST_LIST_ENCODINGS = {
+  'utf-8': 'Unicode (UTF-8)',
+  'utf-16': 'Unicode (UTF-16)',
+  'windows-1252': 'Western European (Windows)',
+  macintosh: 'Western European (Mac)',
+  cp850: 'Western European (DOS)',
+  'windows-1250': 'Central European',
+  'windows-1251': 'Cyrillic',
+  'windows-1254': 'Turkish',
+  gb18030: 'Simplified Chinese',
+  big5: 'Traditional Chinese',
+  shift_jis: 'Japanese',
+  'euc-kr': 'Korean',
+};
+const ENCODING_NAMES = Object.keys(GUEST_LIST_ENCODINGS);
+
 const Position = z.int({ error: 'must be a whole number' }).check(z.gte(0, 'must be 0 or more'));
 
 /** The column, counted from 0, of each fact. `firstName` and `lastName` stand in for `displayName`. */
@@ -22,6 +39,7 @@ export const ColumnMapping = z.partial(
 export const GuestListOptions = z.object({
   /** A workbook's sheet, by name. */
   sheet: z.optional(z.string().check(z.maxLength(200, 'is too long'))),
+  encoding: z.optional(z.enum(ENCODING_NAMES, { error: `must be one of ${ENCODING_NAMES.join(', ')}` })),
   /** Replaces the whole detected mapping. */
   columns: z.optional(jsonField(ColumnMapping)),
   /** For rows that name no organisation. */
