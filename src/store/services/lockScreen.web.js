@@ -1,0 +1,12 @@
+/** @returns {Promise<import('./device.types').LockScreenAvailability>} */
+const noLockScreen = async () => ({ available: false, reason: 'web' });
+
+/** @returns {import('./device.types').LockScreenService} */
+export const createLockScreen = () => ({
+  availability: noLockScreen,
+  requestPermission: noLockScreen,
+  show: noLockScreen,
+  find: async () => [],
+  end: async () => {},
+  excludeFromBackups: async () => false,
+});
