@@ -1,0 +1,16 @@
+import { Avatar } from '@mantine/core';
+
+/** The logo, or the name's first letter. @param {{ company: { name: string, logoUrl: string | null }, size: number }} props */
+export const CompanyMark = ({ company, size }) => (
+  <Avatar
+    aria-hidden
+    alt=""
+    src={company.logoUrl}
+    size={size}
+    radius={6}
+    // Logos are drawn for paper, so they keep a white ground in the dark scheme too.
+    styles={{ image: { objectFit: 'contain', background: 'white', padding: size / 12 } }}
+  >
+    {/[\p{L}\p{N}]/u.exec(company.name)?.[0].toUpperCase()}
+  </Avatar>
+);

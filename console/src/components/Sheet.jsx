@@ -1,0 +1,48 @@
+import { Group, Text, Title } from '@mantine/core';
+import { useId } from 'react';
+import classes from './Sheet.module.css';
+
+/** @import { ReactNode } from 'react' */
+
+/**
+ * A flat ruled sheet. With a title it is a named region.
+ * @param {object} props
+ * @param {string} [props.title]
+ * @param {ReactNode} [props.lead]
+ * @param {ReactNode} [props.actions]
+ * @param {ReactNode} [props.tabs] `IndexTabs`, which stand on the sheet's top edge.
+ * @param {ReactNode} [props.toolbar] Search and filters, above the content.
+ * @param {boolean} [props.flush] No padding, for tables and ruled lists.
+ * @param {ReactNode} [props.children]
+ */
+export function Sheet({ title, lead, actions, tabs, toolbar, flush, children }) {
+  const titleId = useId();
+  return (
+    <section aria-labelledby={title && titleId} className={classes.section}>
+      {tabs}
+      <div className={classes.sheet} data-tabbed={tabs ? '' : undefined}>
+        {title && (
+          <div className={classes.head}>
+            <div className={classes.titles}>
+              <Title order={2} id={titleId}>
+                {title}
+              </Title>
+              {lead && (
+                <Text component="div" size="sm" c="dimmed">
+                  {lead}
+                </Text>
+              )}
+            </div>
+            {actions && (
+              <Group gap="xs" className="no-print">
+                {actions}
+              </Group>
+            )}
+          </div>
+        )}
+        {toolbar && <div className={`${classes.toolbar} no-print`}>{toolbar}</div>}
+        <div className={flush ? undefined : classes.body}>{children}</div>
+      </div>
+    </section>
+  );
+}

@@ -1,0 +1,139 @@
+/* Mantine's styles are in a layer, so these win without a contest of specificity. */
+
+:root {
+  --control: 2.75rem;
+}
+
+body {
+  background: var(--ground);
+  overflow-wrap: break-word;
+}
+
+:focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: 2px;
+}
+
+[tabindex='-1']:is(h1, h2, main):focus-visible {
+  outline: none;
+}
+
+.lucide {
+  flex: none;
+}
+
+/* The small capital label that stands over a value. */
+.label {
+  color: var(--muted);
+  font-size: 0.75rem;
+  font-weight: 600;
+  letter-spacing: 0.6px;
+  line-height: 1rem;
+  text-transform: uppercase;
+}
+
+.figures {
+  font-variant-numeric: tabular-nums;
+}
+
+.mantine-Button-root {
+  --button-height-sm: var(--control);
+  --button-padding-x-sm: 1rem;
+}
+
+.mantine-Input-wrapper {
+  --input-height-sm: var(--control);
+  --input-color: var(--ink);
+}
+
+.mantine-Input-wrapper:not([data-error], [data-variant='unstyled']) {
+  --input-bd: var(--outline);
+}
+
+.mantine-Input-input:focus-visible,
+.mantine-Input-input:focus-within {
+  outline: 2px solid var(--accent);
+  outline-offset: -1px;
+}
+
+.mantine-Input-input :focus-visible {
+  outline: none;
+}
+
+.mantine-InputWrapper-label {
+  margin-bottom: 0.25rem;
+}
+
+.mantine-InputWrapper-error,
+.mantine-InputWrapper-description {
+  margin-top: 0.25rem;
+  font-size: 0.8125rem;
+  line-height: 1.125rem;
+}
+
+:is(.mantine-Checkbox-input, .mantine-Radio-radio):not(:checked, [data-indeterminate]) {
+  border-color: var(--outline);
+}
+
+.mantine-Menu-item,
+.mantine-Combobox-option {
+  min-height: var(--control);
+}
+
+.mantine-Menu-item:focus-visible {
+  outline-offset: -2px;
+}
+
+[data-combobox-selected] {
+  background: var(--pressed);
+  color: var(--ink);
+  outline: 2px solid var(--accent);
+  outline-offset: -2px;
+}
+
+.mantine-Popover-dropdown,
+.mantine-Menu-dropdown,
+.mantine-Combobox-dropdown,
+.mantine-Notification-root {
+  border-color: var(--outline);
+  box-shadow: none;
+}
+
+.mantine-Notification-description {
+  color: var(--ink);
+}
+
+.mantine-Modal-content {
+  border: 1px solid var(--rule);
+  box-shadow: none;
+}
+
+.mantine-Modal-header {
+  padding-block: 0.75rem 0.25rem;
+  padding-right: 0.75rem;
+}
+
+.mantine-Modal-title {
+  min-width: 0;
+  font-size: 1.125rem;
+  font-weight: 700;
+  line-height: 1.5rem;
+}
+
+@media (pointer: coarse) {
+  /* A phone zooms in on any smaller input. */
+  :is(input, select, textarea) {
+    font-size: 1rem;
+  }
+}
+
+@media print {
+  body {
+    background: none;
+  }
+
+  .no-print,
+  .mantine-Notifications-root {
+    display: none !important;
+  }
+}

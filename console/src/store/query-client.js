@@ -1,0 +1,44 @@
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { ApiError } from './api.js';
+
+/** @import { QueryFilters } from '@tanstack/react-query' */
+
+export const SESSION_KEY = ['session'];
+
+/** @type {(error: unknown, ...codes: string[]) => boolean} */
+export const failedWith = (error, ...codes) => error instanceof ApiError && codes.includes(error.code);
+
+/** Drops everything the last person saw, which also brings back the sign-in page. */
+export function forgetSession() {
+  queryClient.setQueryData(SESSION_KEY, null);
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== SESSION_KEY[0] });
+}
+
+/** @param {Error} error */
+function onError(error) {
+  if (failedWith(error, 'unauthenticated')) forgetSession();
+  if (failedWith(error, 'company_not_found')) void queryClient.invalidateQueries({ queryKey: SESSION_KEY });
+}
+
+export const queryClient = new QueryClient({
+  queryCache: new QueryCache({ onError }),
+  mutationCache: new MutationCache({ onError }),
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      retry: (failures, error) => failures < 1 && failedWith(error, 'offline', 'unavailable', 'internal'),
+    },
+    // A save made offline fails at once. Held back, it would be sent after its author had moved on.
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/**
+ * Fetches again whatever is on screen. A read already under way may predate the change, so it restarts.
+ * @param {QueryFilters} [filters]
+ */
+export async function refresh(filters) {
+  await queryClient.cancelQueries(filters);
+  await queryClient.invalidateQueries(filters);
+}
