@@ -1,0 +1,70 @@
+import { CHANGED, MEMBERSHIP_REVOKED } from '@shared-compliance/contract/live';
+import { sessionStarted } from '../session/slice';
+import { revokeRetiredTokens } from '../session/tokens';
+import { syncAll, syncTopic } from '../sync/thunks';
+import { connectionReducer, foregroundChanged, socketChanged, wentOffline } from './slice';
+
+/** @import { Changed } from '@shared-compliance/contract/live' */
+/** @import { AppFeature, RootState } from '../types' */
+
+const FIRST_RETRY_MS = 2000;
+const LONGEST_RETRY_MS = 30_000;
+
+/** Without a socket no news arrives, so that too is a reason to keep asking. @param {RootState} state */
+const isCutOff = ({ session, connection }) =>
+  session.status === 'signedIn' &&
+  connection.foreground &&
+  !(connection.online && connection.socketConnected);
+
+/** @type {AppFeature<import('./slice').ConnectionState>} */
+export const connectionFeature = {
+  scope: 'device',
+  reducer: connectionReducer,
+  stored: ['clockOffsetMs'],
+
+  listen(startListening) {
+    startListening({ actionCreator: sessionStarted, effect: (_, { dispatch }) => dispatch(syncAll()) });
+    startListening({
+      predicate: (_, state, before) => isCutOff(state) !== isCutOff(before),
+      async effect(_, { cancelActiveListeners, delay, dispatch, getState, pause }) {
+        cancelActiveListeners();
+        for (
+          let waitMs = FIRST_RETRY_MS;
+          isCutOff(getState());
+          waitMs = Math.min(waitMs * 2, LONGEST_RETRY_MS)
+        ) {
+          // The spread keeps phones from all returning at once after an outage.
+          await delay(waitMs * (0.75 + Math.random() / 2));
+          await pause(dispatch(syncAll()));
+        }
+      },
+    });
+  },
+
+  watch:
+    () =>
+    (dispatch, getState, { foreground, network, socket }) => {
+      const catchUp = () => void dispatch(getState().session.user ? syncAll() : revokeRetiredTokens());
+      /** @param {boolean} connected */
+      const onSocket = (connected) => () => {
+        dispatch(socketChanged({ connected }));
+        // Missed events are not replayed, and a cut may mean a revoked session or a server that is down.
+        if (getState().session.user) catchUp();
+      };
+
+      dispatch(foregroundChanged({ foreground: foreground.isActive() }));
+      const stops = [
+        network.watch((connected) => (connected ? catchUp() : dispatch(wentOffline()))),
+        foreground.watch((active) => {
+          dispatch(foregroundChanged({ foreground: active }));
+          if (active) catchUp();
+        }),
+        socket.on('connect', onSocket(true)),
+        socket.on('disconnect', onSocket(false)),
+        socket.on(MEMBERSHIP_REVOKED, catchUp),
+        socket.on(CHANGED, (changed) => void dispatch(syncTopic(/** @type {Changed} */ (changed)))),
+        socket.disconnect,
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+};

@@ -1,0 +1,16 @@
+import { companiesFeature } from './companies/feature';
+import { connectionFeature } from './connection/feature';
+import { documentsFeature } from './documents/feature';
+import { navigationFeature } from './navigation/slice';
+import { preferencesFeature } from './preferences/feature';
+import { sessionFeature } from './session/feature';
+
+/** Every feature, under the name of its state and its stored rows. types.js says what one declares. */
+export const features = {
+  session: sessionFeature,
+  preferences: preferencesFeature,
+  connection: connectionFeature,
+  navigation: navigationFeature,
+  companies: companiesFeature,
+  documents: documentsFeature,
+};

@@ -1,0 +1,98 @@
+import { ErrorReply, ERROR_STATUS } from '@shared-compliance/contract/errors';
+import { REQUEST_TIMEOUT_MS } from '@shared-compliance/contract/limits';
+import { pathOf } from '@shared-compliance/contract/route';
+import axios from 'axios';
+import { failure, success } from '../outcome';
+
+/** @import { Parsed, Route, Sent } from '@shared-compliance/contract/route' */
+/** @import { Outcome } from '../types' */
+
+/**
+ * @template {Route} R
+ * @typedef {object} CallInput
+ * @property {Record<string, string>} [params]
+ * @property {Sent<R, 'query'>} [query]
+ * @property {Sent<R, 'body'>} [body]
+ * @property {string} [token] Another session than the current one.
+ */
+
+/**
+ * What the API itself said, or undefined for a reply from anything else, such as a proxy or captive portal.
+ *
+ * @param {Route} route
+ * @param {{ status: number, data: unknown }} response
+ * @returns {Outcome<unknown> | undefined}
+ */
+function interpret(route, { status, data }) {
+  if (status >= 200 && status < 300) {
+    if (!route.reply) return status === (route.status ?? 204) ? success(undefined) : undefined;
+    const reply = route.reply.safeParse(data);
+    return reply.success ? success(reply.data) : undefined;
+  }
+  const refusal = ErrorReply.safeParse(data).data?.error;
+  if (!refusal) return undefined;
+  const expectedStatus = /** @type {Record<string, number>} */ (ERROR_STATUS)[refusal.code] ?? status;
+  return expectedStatus === status ? { ok: false, ...refusal } : undefined;
+}
+
+/** @param {{ serverUrl: string, timeoutMs?: number }} options */
+export function createApi({ serverUrl, timeoutMs = REQUEST_TIMEOUT_MS }) {
+  const http = axios.create({ baseURL: serverUrl, validateStatus: null });
+  /** @type {string | null} */
+  let sessionToken = null;
+  /** @type {number | null} */
+  let clockOffsetMs = null;
+
+  /**
+   * @template {Route} R
+   * @param {R} route
+   * @param {CallInput<R>} input
+   */
+  function locate(route, { params, query, token }) {
+    const bearer = route.access === 'public' ? null : (token ?? sessionToken);
+    /** @type {Record<string, string>} */
+    const headers = bearer ? { Authorization: `Bearer ${bearer}` } : {};
+    return { url: http.getUri({ url: pathOf(route, params), params: query }), headers };
+  }
+
+  return {
+    /** The address and headers of a call, for a download. */
+    locate,
+    /** @param {string} path */
+    absoluteUrl: (path) => http.getUri({ url: path }),
+    token: () => sessionToken,
+    /** @param {string | null} token */
+    setToken(token) {
+      sessionToken = token;
+    },
+    /** The server's clock minus the device's, or null before the first reply. */
+    clockOffsetMs: () => clockOffsetMs,
+
+    /**
+     * @template {Route} R
+     * @param {R} route
+     * @param {CallInput<R>} [input]
+     * @returns {Promise<Outcome<Parsed<R, 'reply'>>>}
+     */
+    async call(route, input = {}) {
+      const { url, headers } = locate(route, input);
+      try {
+        const response = await http.request({
+          method: route.method,
+          url,
+          headers,
+          // Without a body axios would declare a form, which the server does not accept.
+          data: route.method === 'GET' || route.method === 'DELETE' ? input.body : (input.body ?? {}),
+          timeout: timeoutMs,
+        });
+        const outcome = interpret(route, response);
+        const serverTime = Date.parse(response.headers.date);
+        if (outcome && serverTime) clockOffsetMs = serverTime - Date.now();
+        return /** @type {Outcome<Parsed<R, 'reply'>>} */ (outcome ?? failure('offline'));
+      } catch (error) {
+        if (axios.isAxiosError(error)) return failure('offline');
+        throw error;
+      }
+    },
+  };
+}
