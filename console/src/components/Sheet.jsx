@@ -40,9 +40,24 @@ export function Sheet({ title, lead, actions, tabs, toolbar, flush, children }) 
             )}
           </div>
         )}
-        {toolbar && <div className={`${classes.toolbar} no-print`}>{toolbar}</div>}
+        {toolbar && <Toolbar>{toolbar}</Toolbar>}
         <div className={flush ? undefined : classes.body}>{children}</div>
       </div>
     </section>
   );
 }
+
+/**
+ * A ruled bar of controls in a flush sheet.
+ * @param {{ note?: ReactNode, children?: ReactNode }} props `note` is a line of text before them.
+ */
+export const Toolbar = ({ note, children }) => (
+  <div className={`${classes.toolbar} no-print`}>
+    {note && (
+      <Text size="sm" c="dimmed" flex="1 1 16rem">
+        {note}
+      </Text>
+    )}
+    {children}
+  </div>
+);

@@ -15,13 +15,14 @@ import { useAction } from './queries.js';
  * An input left empty means null where the schema takes that, and otherwise no value.
  * @param {ZodMiniType | undefined} schema
  * @param {Record<string, unknown>} values
+ * @param {unknown[]} [blanks] What an empty input may stand for, best first.
  */
-export function withoutBlanks(schema, values) {
+export function withoutBlanks(schema, values, blanks = ['', null, undefined]) {
   const shape = schema instanceof ZodMiniObject ? schema.shape : {};
   return Object.fromEntries(
     Object.entries(values).map(([name, value]) => {
       if (typeof value !== 'string' || value.trim() || !shape[name]) return [name, value];
-      const accepted = ['', null, undefined].filter((blank) => safeParse(shape[name], blank).success);
+      const accepted = blanks.filter((blank) => safeParse(shape[name], blank).success);
       return [name, accepted.length > 0 ? accepted[0] : value];
     }),
   );
@@ -63,8 +64,10 @@ export const besideField = ({ field, message }) =>
  */
 export function useRouteForm(route, { initialValues, params, toInput, check, done, onDone }) {
   const schema = route.body ?? route.form;
+  // A PATCH takes a missing field for "unchanged", which is not what emptying an input means.
+  const blanks = route.method === 'PATCH' ? ['', null] : undefined;
   /** @param {Values} values */
-  const inputOf = (values) => withoutBlanks(schema, toInput?.(values) ?? values);
+  const inputOf = (values) => withoutBlanks(schema, toInput?.(values) ?? values, blanks);
 
   const form = useForm({
     initialValues,

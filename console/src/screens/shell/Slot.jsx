@@ -28,7 +28,8 @@ import { createContext, use } from 'react';
  *   `useCount` is a hook that gives the number of things waiting.
  * @property {RouteObject[]} [routes] Relative to the company's address.
  * @property {{ [Name in keyof Slots]?: ComponentType<Slots[Name]> }} [slots]
- * @property {{ value: string, label: string, Panel: ComponentType }} [companyTab] A tab of the Company page.
+ * @property {{ value: string, label: string, Panel: ComponentType }} [companyTab] A tab of the Company page,
+ *   and what its flush sheet holds.
  */
 
 export const FeaturesContext = createContext(/** @type {Feature[]} */ ([]));

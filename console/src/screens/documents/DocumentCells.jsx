@@ -1,0 +1,58 @@
+import { Group, Progress, Text } from '@mantine/core';
+import { RowTitle } from '../../components/DataTable.jsx';
+import { Tag } from '../../components/Tag.jsx';
+import { useCompany } from '../../store/company.js';
+import { TYPE_LABELS } from '../../store/documents.js';
+import { formatNumber } from '../../store/format.js';
+
+/** @typedef {{ document: import('@shared-compliance/contract/host/documents').HostedDocument }} Props */
+
+/** @param {Props} props */
+export function DocumentTitle({ document }) {
+  const { to } = useCompany();
+  const { id, title, type, version, reference, product, lot } = document;
+  const facts = [version > 1 && `Version ${version}`, reference, product, lot && `Lot ${lot}`].filter(
+    Boolean,
+  );
+  return (
+    <RowTitle
+      to={to(`/documents/${id}`)}
+      detail={
+        <>
+          <Text span inherit c={type}>
+            {TYPE_LABELS[type]}
+          </Text>
+          {facts.map((fact) => ` · ${fact}`)} <StandingTag document={document} />
+        </>
+      }
+    >
+      {title}
+    </RowTitle>
+  );
+}
+
+/** Says when a document can no longer be relied on. @param {Props} props */
+export function StandingTag({ document }) {
+  if (document.status === 'withdrawn') return <Tag tone="danger">Withdrawn</Tag>;
+  return null;
+}
+
+/** @param {Props} props */
+export function OpenedMeter({ document: { openedCount, recipientCount } }) {
+  if (recipientCount === 0) return 'No recipients';
+  return (
+    <Group gap="xs" wrap="nowrap">
+      <Progress
+        aria-hidden
+        w={48}
+        size={6}
+        flex="none"
+        color={openedCount === recipientCount ? 'success' : 'accent'}
+        value={(100 * openedCount) / recipientCount}
+      />
+      <Text span inherit className="figures" style={{ whiteSpace: 'nowrap' }}>
+        {formatNumber(openedCount)} of {formatNumber(recipientCount)}
+      </Text>
+    </Group>
+  );
+}

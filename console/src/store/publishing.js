@@ -1,0 +1,108 @@
+import { publishDocument } from '@shared-compliance/contract/host/documents';
+import { previewAddressing } from '@shared-compliance/contract/host/library';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import { ApiError, call } from './api.js';
+import { useCompany } from './company.js';
+import { fieldsOf } from './drafts.js';
+import { refresh } from './query-client.js';
+import { addressingOf } from './recipients.js';
+
+/**
+ * @import { HostedDocument } from '@shared-compliance/contract/host/documents'
+ * @import { Addressee } from '@shared-compliance/contract/host/library'
+ * @import { Draft } from './drafts.js'
+ */
+
+/** @typedef {{ drafts: Draft[], people: Addressee[] }} Parcel Documents that go to the same people. */
+
+/**
+ * @typedef {{ state: 'sending', fraction: number }
+ *   | { state: 'published', document: HostedDocument }
+ *   | { state: 'refused' | 'failed', message: string }} Upload
+ */
+
+const UPLOADS_AT_ONCE = 3;
+const FAULTS_OF_THE_FILE = ['not_a_pdf', 'pdf_truncated', 'pdf_password', 'pdf_unreadable', 'too_large'];
+
+/** Exactly who would get what. It stays as first shown, because it is what the host approves. @param {Draft[]} drafts */
+export function useParcels(drafts) {
+  const { params } = useCompany();
+  return useQuery({
+    queryKey: ['parcels', drafts.map(({ id }) => id)],
+    staleTime: 'static',
+    gcTime: 0,
+    structuralSharing: false,
+    meta: { topics: [] },
+    queryFn({ signal }) {
+      /** @type {Map<string, Draft[]>} */
+      const groups = new Map();
+      for (const draft of drafts) {
+        const key = JSON.stringify(addressingOf(draft.values.recipients));
+        groups.set(key, [...(groups.get(key) ?? []), draft]);
+      }
+      return Promise.all(
+        [...groups].map(async ([key, together]) => {
+          const { items } = await call(previewAddressing, { params, body: JSON.parse(key), signal });
+          return { drafts: together, people: items };
+        }),
+      );
+    },
+  });
+}
+
+/** Uploads a few PDFs at a time. One failure stops none of the others; leaving the page stops the rest. */
+export function usePublishing() {
+  const { params } = useCompany();
+  const [uploads, setUploads] = useState(/** @type {Record<string, Upload> | null} */ (null));
+  const running = useRef(/** @type {AbortController | null} */ (null));
+  useEffect(() => () => running.current?.abort(), []);
+
+  /**
+   * @param {Parcel[]} parcels
+   * @returns {Promise<Record<string, Upload> | null>} By draft id, or null if it was stopped.
+   */
+  async function publish(parcels) {
+    if (running.current) return null;
+    const { signal } = (running.current = new AbortController());
+    /** @type {Record<string, Upload>} */
+    const states = {};
+    /** @type {(id: string, upload: Upload) => void} */
+    const note = (id, upload) => setUploads({ ...Object.assign(states, { [id]: upload }) });
+    // People are named one by one, so that nobody invited since the review is included unseen.
+    const queue = parcels.flatMap(({ drafts, people }) => {
+      const membershipIds = people.map(({ membershipId }) => membershipId);
+      return drafts.map((draft) => ({ ...draft, membershipIds }));
+    });
+
+    async function work() {
+      for (let next = queue.shift(); next && !signal.aborted; next = queue.shift()) {
+        const { id, file, values, membershipIds } = next;
+        const onProgress = (/** @type {number} */ fraction) => {
+          // Progress is throttled, so its last report can trail the reply.
+          if (!states[id] || states[id].state === 'sending') note(id, { state: 'sending', fraction });
+        };
+        onProgress(0);
+        try {
+          const form = { ...fieldsOf(values), membershipIds, clientId: id };
+          note(id, {
+            state: 'published',
+            document: await call(publishDocument, { params, form, file, onProgress, signal }),
+          });
+        } catch (error) {
+          if (signal.aborted) return;
+          if (!(error instanceof ApiError)) throw error;
+          note(id, {
+            state: FAULTS_OF_THE_FILE.includes(error.code) ? 'refused' : 'failed',
+            message: error.message,
+          });
+        }
+      }
+    }
+    await Promise.all(Array.from({ length: UPLOADS_AT_ONCE }, work));
+    void refresh();
+    return signal.aborted ? null : states;
+  }
+
+  return { uploads, publish };
+}
