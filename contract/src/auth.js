@@ -15,7 +15,7 @@ export const User = z.object({
 });
 /** @typedef {z.infer<typeof User>} User */
 
-/** Spaces and dashes are dropped, since the mail groups the digits. */
+/** Spaces and dashes are dropped, since people type them. */
 export const SignInCode = z.string({ error: 'must be text' }).check(
   z.overwrite((code) => code.replace(/[\s-]/g, '')),
   z.regex(new RegExp(`^\\d{${SIGN_IN_CODE_DIGITS}}$`), `must be ${SIGN_IN_CODE_DIGITS} digits`),

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { Company } from './companies.js';
-import { Email, listOf, Name } from './fields.js';
+import { Email, Id, listOf, Name } from './fields.js';
 import { route } from './route.js';
 import { TimeZone } from './time-zone.js';
 
@@ -37,4 +37,13 @@ export const actAsHost = route({
   summary: "A one-hour host token for one company. Its audit log shows the operator's actions as such.",
   reply: z.object({ token: z.string() }),
   status: 201,
+});
+
+export const findGuests = route({
+  method: 'POST',
+  path: '/operator/companies/:id/guest-lookup',
+  access: 'operator',
+  summary: "The memberships of a company's guests, by address. One that is not invited is refused.",
+  body: z.object({ emails: z.array(Email) }),
+  reply: z.object({ membershipIds: z.array(Id) }),
 });

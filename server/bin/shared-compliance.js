@@ -1,1 +1,18 @@
 #!/usr/bin/env node
+import { program } from 'commander';
+import { addCompanyCommands } from '../src/cli/companies.js';
+import { addStartCommand } from '../src/cli/start.js';
+import { OperatorError } from '../src/operator-error.js';
+import { VERSION } from '../src/version.js';
+
+program.name('shared-compliance').version(VERSION).showHelpAfterError();
+addStartCommand(program);
+addCompanyCommands(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof OperatorError)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}

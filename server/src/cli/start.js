@@ -1,0 +1,42 @@
+import closeWithGrace from 'close-with-grace';
+import { readConfig } from '../config.js';
+import { OperatorError } from '../operator-error.js';
+
+const SHUTDOWN_LIMIT_MS = 20_000;
+
+/** @param {{ demo?: boolean }} options */
+async function start({ demo }) {
+  const config = readConfig(process.env, { demo });
+  console.log(`Opening the ${config.databaseUrl ? 'PostgreSQL' : 'embedded'} database…`);
+  const { startServer } = await import('../server.js');
+  const { url, ctx, close } = await startServer(config).catch((error) => {
+    if (error.code !== 'EADDRINUSE') throw error;
+    throw new OperatorError(`Port ${config.port} is in use. Stop what is using it, or set another PORT.`);
+  });
+  closeWithGrace({ delay: SHUTDOWN_LIMIT_MS, logger: false }, async ({ err }) => {
+    if (err) ctx.report(err, 'process');
+    await close();
+  });
+
+  const links = demo ? await (await import('../demo/seed.js')).seedDemo(ctx) : [];
+  const lines = [
+    `Shared Compliance is listening on ${url}`,
+    `  Guest app         ${config.publicUrl}/app/`,
+    `  Supplier console  ${config.publicUrl}/console/`,
+    `  Data              ${config.dataDir}`,
+    ...(config.smtpUrl
+      ? []
+      : ['  Mail              is written to outbox/ there, and sign-in links are printed here']),
+    ...links,
+  ];
+  console.log(`\n${lines.join('\n')}\n`);
+}
+
+/** @param {import('commander').Command} program */
+export function addStartCommand(program) {
+  program
+    .command('start')
+    .description('serve the API, the guest web app and the console')
+    .option('--demo', 'use sample data in a separate folder, on this machine only')
+    .action(start);
+}

@@ -1,0 +1,4 @@
+import { operatorRoutes } from './routes.js';
+
+/** @type {import('../../context.js').Feature} */
+export default { routes: operatorRoutes };

@@ -1,0 +1,80 @@
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import { Refusal } from '@shared-compliance/contract/errors';
+import { JSON_BODY_MAX_BYTES } from '@shared-compliance/contract/limits';
+import Fastify from 'fastify';
+import sql from 'sql-template-tag';
+import { describeFailure } from './failures.js';
+import { serveOpenApi } from './openapi.js';
+import { createRouter } from './router.js';
+import { serveWebApps } from './web-apps.js';
+
+/**
+ * @import { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
+ * @import { Context } from '../context.js'
+ */
+
+/** Clients often label an empty POST as JSON, which Fastify would refuse. @param {FastifyInstance} app */
+function acceptEmptyJson(app) {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, String(body), done),
+  );
+}
+
+/**
+ * Builds the HTTP application, without listening.
+ * @param {Context} ctx
+ */
+export async function buildApp(ctx) {
+  /** @param {unknown} error @param {FastifyRequest} request @param {FastifyReply} reply */
+  function fail(error, request, reply) {
+    const { status, body } = describeFailure(error, (cause) =>
+      ctx.report(cause, request.routeOptions.url ?? 'http'),
+    );
+    return reply.code(status).type('application/json; charset=utf-8').send(body);
+  }
+
+  const app = Fastify({ bodyLimit: JSON_BODY_MAX_BYTES, frameworkErrors: fail });
+  /** Every method and path, for the test that none escapes the contract. @type {string[]} */
+  const served = [];
+  app.addHook('onRoute', ({ method, url }) => void served.push(`${method} ${url}`));
+  app.setErrorHandler(fail);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found', 'There is no such call. /openapi.json lists them.');
+  });
+  acceptEmptyJson(app);
+
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'self'"] },
+    },
+  });
+  await app.register(cookie, { hook: false });
+  await app.register(multipart);
+  app.addHook('onRequest', (_request, reply, done) => {
+    // A browser's cache must not keep a document after it is withdrawn.
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  app.addHook('onResponse', (request, reply, done) => {
+    // The route's pattern, not its URL: paths and query strings can hold tokens and search text.
+    ctx.log.info({
+      method: request.method,
+      route: request.routeOptions.url,
+      status: reply.statusCode,
+      ms: Math.round(reply.elapsedTime),
+    });
+    done();
+  });
+
+  await serveOpenApi(app);
+  await serveWebApps(app, ctx.config);
+  app.get('/healthz', async () => ctx.db.system((tx) => tx.row(sql`select 'ok' as status`)));
+
+  const router = createRouter(app, ctx);
+  for (const feature of ctx.features) feature.routes?.(router, ctx);
+  return { app, routes: router.routes, served };
+}

@@ -1,0 +1,4 @@
+/** A failure that the operator can mend. The command line prints its message and no stack. */
+export class OperatorError extends Error {
+  name = 'OperatorError';
+}
