@@ -21,13 +21,14 @@ import { problemsOf, withoutBlanks } from './forms.js';
  * @property {boolean} selected
  * @property {string} [refusal] Why this file can never be published.
  * @property {string} [failure] Why the last try failed, when another may work.
+ * @property {boolean} [unconfirmed] A try may have gone through. A retry would then ignore edits, so none are taken.
  */
 
 /**
  * @typedef {{ kind: 'add', drafts: Draft[] }
  *   | { kind: 'remove', ids: string[] }
  *   | { kind: 'edit', ids: string[], values: Partial<DraftValues> }
- *   | { kind: 'mark', ids: string[], marks: Partial<Pick<Draft, 'selected' | 'refusal' | 'failure'>> }} DraftChange
+ *   | { kind: 'mark', ids: string[], marks: Partial<Pick<Draft, 'selected' | 'refusal' | 'failure' | 'unconfirmed'>> }} DraftChange
  */
 
 /** `crypto.randomUUID` exists only under HTTPS, and an intranet may not have that. */
@@ -62,6 +63,9 @@ export const draftOf = (file) => ({
 /** @type {(a: File, b: File) => boolean} */
 export const sameFile = (a, b) => a.name === b.name && a.size === b.size && a.lastModified === b.lastModified;
 
+/** @param {Draft} draft */
+export const isEditable = ({ refusal, unconfirmed }) => !refusal && !unconfirmed;
+
 /** @type {(drafts: Draft[], change: DraftChange) => Draft[]} */
 export function changeDrafts(drafts, change) {
   if (change.kind === 'add') return [...drafts, ...change.drafts];
@@ -69,9 +73,8 @@ export function changeDrafts(drafts, change) {
   if (change.kind === 'remove') return drafts.filter(({ id }) => !ids.has(id));
   return drafts.map((draft) => {
     if (!ids.has(draft.id)) return draft;
-    return change.kind === 'mark'
-      ? { ...draft, ...change.marks }
-      : { ...draft, values: { ...draft.values, ...change.values } };
+    if (change.kind === 'mark') return { ...draft, ...change.marks };
+    return isEditable(draft) ? { ...draft, values: { ...draft.values, ...change.values } } : draft;
   });
 }
 

@@ -19,11 +19,22 @@ import { addressingOf } from './recipients.js';
 /**
  * @typedef {{ state: 'sending', fraction: number }
  *   | { state: 'published', document: HostedDocument }
- *   | { state: 'refused' | 'failed', message: string }} Upload
+ *   | { state: 'failed', marks: Pick<Draft, 'refusal' | 'failure' | 'unconfirmed'> }} Upload
  */
 
 const UPLOADS_AT_ONCE = 3;
 const FAULTS_OF_THE_FILE = ['not_a_pdf', 'pdf_truncated', 'pdf_password', 'pdf_unreadable', 'too_large'];
+const MAY_HAVE_GONE_THROUGH = ['offline', 'unavailable', 'internal', 'conflict', 'bad_reply'];
+
+/** @param {ApiError} error */
+function marksFor({ code, message }) {
+  if (FAULTS_OF_THE_FILE.includes(code)) return { refusal: message };
+  if (!MAY_HAVE_GONE_THROUGH.includes(code)) return { failure: message };
+  return {
+    failure: `${message} It may have gone through, but trying again never publishes it twice.`,
+    unconfirmed: true,
+  };
+}
 
 /** Exactly who would get what. It stays as first shown, because it is what the host approves. @param {Draft[]} drafts */
 export function useParcels(drafts) {
@@ -93,8 +104,8 @@ export function usePublishing() {
           if (signal.aborted) return;
           if (!(error instanceof ApiError)) throw error;
           note(id, {
-            state: FAULTS_OF_THE_FILE.includes(error.code) ? 'refused' : 'failed',
-            message: error.message,
+            state: 'failed',
+            marks: marksFor(error),
           });
         }
       }

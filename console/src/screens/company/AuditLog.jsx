@@ -14,6 +14,11 @@ import { usePagedRoute } from '../../store/queries.js';
 const KINDS = [
   { value: '', label: 'All actions' },
   { value: 'document', label: 'Documents' },
+  { value: 'guest', label: 'Customers' },
+  { value: 'visit', label: 'Visits' },
+  { value: 'host', label: 'Team' },
+  { value: 'api_key', label: 'API keys' },
+  { value: 'company', label: 'Company' },
 ];
 
 /** `api_key.created` reads "API key created", so a new action needs no entry here. @param {string} name */
@@ -22,7 +27,9 @@ function inWords(name) {
     .replace(/[A-Z]/g, ' $&')
     .replace(/[._]/g, ' ')
     .toLowerCase()
-    .replace(/\bapi\b/, 'API');
+    .replace(/\bapi\b/, 'API')
+    .replace(/^guest/, 'customer')
+    .replace(/^host/, 'team member');
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 

@@ -1,9 +1,11 @@
 import { Group, Progress, Text } from '@mantine/core';
+import { dateIn } from '@shared-compliance/contract/time-zone';
+import { validityOf } from '@shared-compliance/contract/validity';
 import { RowTitle } from '../../components/DataTable.jsx';
 import { Tag } from '../../components/Tag.jsx';
 import { useCompany } from '../../store/company.js';
 import { TYPE_LABELS } from '../../store/documents.js';
-import { formatNumber } from '../../store/format.js';
+import { formatDay, formatNumber } from '../../store/format.js';
 
 /** @typedef {{ document: import('@shared-compliance/contract/host/documents').HostedDocument }} Props */
 
@@ -33,8 +35,16 @@ export function DocumentTitle({ document }) {
 
 /** Says when a document can no longer be relied on. @param {Props} props */
 export function StandingTag({ document }) {
-  if (document.status === 'withdrawn') return <Tag tone="danger">Withdrawn</Tag>;
-  return null;
+  const { company } = useCompany();
+  const { status, validUntil } = document;
+  if (status === 'withdrawn') return <Tag tone="danger">Withdrawn</Tag>;
+  const validity = validityOf(validUntil, dateIn(company.timeZone, Date.now()));
+  if (!validUntil || validity === 'valid') return null;
+  return validity === 'expired' ? (
+    <Tag tone="danger">Expired</Tag>
+  ) : (
+    <Tag tone="warning">Expires {formatDay(validUntil)}</Tag>
+  );
 }
 
 /** @param {Props} props */

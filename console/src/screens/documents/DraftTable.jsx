@@ -4,7 +4,7 @@ import { memo, useState } from 'react';
 import { PdfPreview } from '../../components/PdfPreview.jsx';
 import { Sheet } from '../../components/Sheet.jsx';
 import { DETAIL_LABELS } from '../../store/documents.js';
-import { draftProblems } from '../../store/drafts.js';
+import { draftProblems, isEditable } from '../../store/drafts.js';
 import { formatBytes, formatNumber, plural } from '../../store/format.js';
 import { RecipientPicker } from '../customers/RecipientPicker.jsx';
 import { TypeSelect } from './DocumentFields.jsx';
@@ -100,6 +100,7 @@ const DraftRow = memo(
     const details = DETAIL_LABELS.filter(([name]) => values[name]).map(
       ([name, label]) => ` · ${label}: ${values[name]}`,
     );
+    const locked = !isEditable(draft);
     const edge = refusal ? 'danger' : values.type;
 
     return (
@@ -124,7 +125,7 @@ const DraftRow = memo(
           aria-label="Title"
           value={values.title}
           error={problems.title}
-          disabled={Boolean(refusal)}
+          disabled={locked}
           onChange={(event) => edit({ title: event.currentTarget.value })}
         />
         <TypeSelect
@@ -133,7 +134,7 @@ const DraftRow = memo(
           blank="Choose a type"
           value={values.type}
           error={problems.type}
-          disabled={Boolean(refusal)}
+          disabled={locked}
           onChange={(event) => edit({ type: event.currentTarget.value })}
         />
         <RecipientPicker
@@ -141,7 +142,7 @@ const DraftRow = memo(
           aria-label="Recipients"
           value={values.recipients}
           error={problems.recipients}
-          disabled={Boolean(refusal)}
+          disabled={locked}
           onChange={(recipients) => edit({ recipients })}
         />
         <Text className={classes.file} size="xs" c="dimmed">
@@ -160,6 +161,7 @@ const DraftRow = memo(
           <ActionIcon
             aria-label="Compliance details"
             title="Compliance details"
+            disabled={locked}
             onClick={() => onEdit([draft])}
           >
             <ListPlus size={20} />

@@ -51,11 +51,11 @@ export function Publish() {
       if (upload.state === 'published') {
         sent += 1;
         change({ kind: 'remove', ids: [id] });
-      } else if (upload.state !== 'sending') {
+      } else if (upload.state === 'failed') {
         change({
           kind: 'mark',
           ids: [id],
-          marks: { [upload.state === 'refused' ? 'refusal' : 'failure']: upload.message },
+          marks: upload.marks,
         });
       }
     }

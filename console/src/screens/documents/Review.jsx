@@ -104,7 +104,7 @@ function Enclosure({ draft: { file, values }, upload }) {
         <Progress aria-label={`Sending ${file.name}`} w={72} value={100 * upload.fraction} />
       )}
       {upload?.state === 'published' && <Tag tone="success">Published</Tag>}
-      {upload && 'message' in upload && <Tag tone="danger">Not published</Tag>}
+      {upload?.state === 'failed' && <Tag tone="danger">Not published</Tag>}
     </div>
   );
 }
