@@ -1,0 +1,4 @@
+import { versionRoutes } from './routes.js';
+
+/** @type {import('../../context.js').Feature} */
+export default { routes: versionRoutes };
