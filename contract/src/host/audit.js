@@ -3,7 +3,7 @@ import { Id, pageOf, Timestamp } from '../fields.js';
 import { route } from '../route.js';
 import { Paging } from './paging.js';
 
-/** Entries hold ids. Names are looked up when the log is read, and are null once erased. */
+/** Entries hold ids. Names are looked up when the log is read, so erasure never rewrites it. */
 export const AuditEntry = z.object({
   id: z.string(),
   at: Timestamp,
@@ -16,7 +16,7 @@ export const AuditEntry = z.object({
   }),
   /** What was acted on: a person's name, a document's title and so on. */
   subject: z.object({ id: z.nullable(Id), name: z.nullable(z.string()) }),
-  /** Counts, versions and ids that belong to the action. */
+  /** Counts, versions and ids that belong to the action. Beside a `membershipId` is its `membershipName`. */
   details: z.record(z.string(), z.unknown()),
 });
 /** @typedef {z.infer<typeof AuditEntry>} AuditEntry */

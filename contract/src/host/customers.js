@@ -54,11 +54,13 @@ export const updateCustomer = route({
   reply: Customer,
 });
 
+export const RESEND_GAP_MINUTES = 10;
+
 export const resendInvitation = route({
   method: 'POST',
   path: '/host/memberships/:id/resend',
   access: 'host',
-  summary: 'Mail the invitation again. Refused for a revoked membership, and within 10 minutes of a resend.',
+  summary: `Mail the invitation again. Refused for a revoked membership, and within ${RESEND_GAP_MINUTES} minutes of a resend.`,
 });
 
 export const Organisation = z.object({

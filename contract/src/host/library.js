@@ -61,6 +61,8 @@ export const Recipient = z.extend(Addressee, {
   openedAt: z.nullable(Timestamp),
   /** The newest version that they opened. */
   openedVersion: z.nullable(z.number()),
+  /** Their access has ended. They stay on the record, and are neither reminded nor waited for. */
+  revoked: z.boolean(),
   remindedAt: z.nullable(Timestamp),
 });
 /** @typedef {z.infer<typeof Recipient>} Recipient */

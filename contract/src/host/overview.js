@@ -1,9 +1,24 @@
+import moment from 'moment-timezone';
 import * as z from 'zod/mini';
 import { route } from '../route.js';
 import { HostedDocument } from './documents.js';
 import { HostedMembership } from './memberships.js';
 
 export const OVERVIEW_WEEKS = 12;
+
+/** The chart's weeks, Monday to Sunday by the company's clocks, oldest first. @param {string} timeZone @param {Date} now */
+export const overviewWeeks = (timeZone, now) =>
+  Array.from({ length: OVERVIEW_WEEKS }, (_, index) => {
+    const monday = moment
+      .tz(now, timeZone)
+      .startOf('isoWeek')
+      .subtract(OVERVIEW_WEEKS - 1 - index, 'weeks');
+    return {
+      start: monday.format('YYYY-MM-DD'),
+      from: monday.toDate(),
+      until: monday.add(1, 'week').toDate(),
+    };
+  });
 
 /**
  * How many there are, and the few most pressing.
@@ -29,7 +44,7 @@ export const Overview = z.object({
   expired: attention(HostedDocument),
   /** Customers who have not opened the company, longest waiting first. */
   notJoined: attention(HostedMembership),
-  /** Oldest first, ending with this week: copies sent in the week from that Monday, and how many of those have been opened. */
+  /** Oldest first, ending with this week: recipients of the current versions published in the week from that Monday, and how many have opened them. */
   weeks: z.array(z.object({ start: z.string(), sent: z.number(), opened: z.number() })),
 });
 /** @typedef {z.infer<typeof Overview>} Overview */

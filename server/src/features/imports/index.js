@@ -1,1 +1,4 @@
-export default {};
+import { importRoutes } from './routes.js';
+
+/** @type {import('../../context.js').Feature} */
+export default { routes: importRoutes };

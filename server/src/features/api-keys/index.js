@@ -1,0 +1,4 @@
+import { apiKeyRoutes } from './routes.js';
+
+/** @type {import('../../context.js').Feature} */
+export default { routes: apiKeyRoutes };

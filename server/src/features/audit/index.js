@@ -1,0 +1,4 @@
+import { auditRoutes } from './routes.js';
+
+/** @type {import('../../context.js').Feature} */
+export default { routes: auditRoutes };

@@ -1,0 +1,44 @@
+import sql, { empty } from 'sql-template-tag';
+import { selectPage } from '../../db/paging.js';
+
+/**
+ * @import { Tx } from '../../db/database.js'
+ * @typedef {import('../../db/paging.js').Paging & { kind?: string, subjectId?: string }} AuditQuery
+ */
+
+/** The `actor_label` of the server's operator. Any other label is an API key's name. */
+export const OPERATOR_LABEL = 'Operator';
+
+const SUBJECT_NAME = sql`coalesce(
+  (select display_name from memberships where id = page.subject_id),
+  (select title from documents where id = page.subject_id),
+  (select name from organisations where id = page.subject_id),
+  (select name from api_keys where id = page.subject_id),
+  (select name from companies where id = page.subject_id))`;
+
+/** @param {Tx} tx @param {string} companyId @param {AuditQuery} query */
+export const selectEntries = (tx, companyId, { kind, subjectId, ...paging }) =>
+  selectPage(
+    tx,
+    {
+      rows: sql`
+        select * from audit_log where company_id = ${companyId}
+        ${kind ? sql`and split_part(action, '.', 1) = ${kind}` : empty}
+        ${subjectId ? sql`and subject_id = ${subjectId}` : empty}`,
+      order: { id: 'bigint' },
+      descending: true,
+      extras: sql`
+        ${SUBJECT_NAME} as subject_name,
+        (select display_name from memberships where id = page.actor_membership_id) as actor_name,
+        (select display_name from memberships where id = (page.detail ->> 'membershipId')::uuid) as membership_name`,
+    },
+    paging,
+  );
+
+/** @param {Tx} tx @param {string} subjectId @param {string} action @param {Date} since */
+export const happenedSince = async (tx, subjectId, action, since) =>
+  Boolean(
+    await tx.row(
+      sql`select id from audit_log where subject_id = ${subjectId} and action = ${action} and at > ${since}`,
+    ),
+  );

@@ -1,0 +1,4 @@
+import { companyRoutes } from './routes.js';
+
+/** @type {import('../../context.js').Feature} */
+export default { routes: companyRoutes };

@@ -1,0 +1,4 @@
+import { customerRoutes } from './routes.js';
+
+/** @type {import('../../context.js').Feature} */
+export default { routes: customerRoutes };

@@ -1,0 +1,73 @@
+import sql, { empty } from 'sql-template-tag';
+import { selectPage } from '../../db/paging.js';
+import { matches } from '../../db/search.js';
+import { HOSTED_MEMBERSHIPS } from '../memberships/queries.js';
+
+/**
+ * @import { Customer, listCustomers } from '@shared-compliance/contract/host/customers'
+ * @import { Parsed } from '@shared-compliance/contract/route'
+ * @import { Tx } from '../../db/database.js'
+ * @typedef {Parsed<typeof listCustomers, 'query'>} CustomerQuery
+ */
+
+/** For rows that have a HostedMembership's columns. */
+export const PERSON_TEXT = sql`display_name || ' ' || invited_email || ' ' || organisation`;
+export const PERSON_KEYS = sql`lower(organisation) as organisation_key, lower(display_name) as name_key`;
+export const PERSON_ORDER = /** @type {const} */ ({ organisation_key: 'text', name_key: 'text', id: 'uuid' });
+
+const HELD = sql`from deliveries where membership_id = page.id and state = 'current'`;
+const DOCUMENT_COUNTS = sql`
+  (select count(*) ${HELD}) as document_count, (select count(read_at) ${HELD}) as opened_count`;
+
+/** Of someone invited more than once, only the latest membership. @param {string} companyId @param {Partial<CustomerQuery>} filter */
+export const customersOf = (companyId, { search = '', organisationId } = {}) => sql`
+  select *, ${PERSON_KEYS} from (
+    ${HOSTED_MEMBERSHIPS}
+    where m.company_id = ${companyId} and m.role = 'guest'
+      ${organisationId ? sql`and m.organisation_id = ${organisationId}` : empty}
+      and (m.status <> 'revoked' or m.id = (
+        select id from memberships
+        where company_id = m.company_id and role = 'guest' and invited_email = m.invited_email
+        order by revoked_at desc nulls first, invited_at desc, id limit 1))
+  ) customer where ${matches(PERSON_TEXT, search)}`;
+
+/** @param {Tx} tx @param {string} companyId @param {CustomerQuery} query */
+export const selectCustomers = (tx, companyId, query) =>
+  selectPage(
+    tx,
+    {
+      rows: sql`${customersOf(companyId, query)}
+        and ${query.status === 'current' ? sql`status <> 'revoked'` : sql`status = ${query.status}`}`,
+      order: PERSON_ORDER,
+      extras: DOCUMENT_COUNTS,
+    },
+    query,
+  );
+
+/**
+ * @param {Tx} tx @param {string} companyId @param {Partial<CustomerQuery>} [filter]
+ * @returns {Promise<{ invited: number, active: number, revoked: number }>}
+ */
+export const countCustomers = (tx, companyId, filter) =>
+  tx.row(sql`
+    select count(*) filter (where status = 'invited') as invited, count(*) filter (where status = 'active') as active,
+      count(*) filter (where status = 'revoked') as revoked
+    from (${customersOf(companyId, filter)}) customers`);
+
+/** @param {Tx} tx @param {string} id @returns {Promise<Customer | undefined>} */
+export const findCustomer = (tx, id) =>
+  tx.row(sql`select page.*, ${DOCUMENT_COUNTS} from (${HOSTED_MEMBERSHIPS} where m.id = ${id}) page`);
+
+/** @param {Tx} tx @param {string} id */
+export const lockMembership = (tx, id) =>
+  tx.rows(sql`select id from memberships where id = ${id} for no key update`);
+
+/** @param {Tx} tx @param {string} id @param {string} displayName */
+export const renameMember = (tx, id, displayName) =>
+  tx.rows(sql`update memberships set display_name = ${displayName} where id = ${id}`);
+
+/** @param {Tx} tx @param {string} id @param {string} organisationId */
+export const moveMember = (tx, id, organisationId) =>
+  tx.rows(
+    sql`update memberships set organisation_id = ${organisationId}, moved_at = ${tx.now} where id = ${id}`,
+  );

@@ -1,0 +1,4 @@
+import { overviewRoutes } from './routes.js';
+
+/** @type {import('../../context.js').Feature} */
+export default { routes: overviewRoutes };
