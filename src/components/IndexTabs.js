@@ -11,13 +11,14 @@ import { Touchable } from './Touchable';
  *   tabs: { key: Key, label: string, tone?: import('./theme').Tone, count?: number }[],
  *   selected: Key,
  *   onSelect: (key: Key) => void,
+ *   trailing?: import('react').ReactNode,
  * }} props
  */
-export function IndexTabs({ label, tabs, selected, onSelect }) {
+export function IndexTabs({ label, tabs, selected, onSelect, trailing }) {
   const { tones } = useTheme();
   const styles = useStyles();
   return (
-    <View>
+    <View style={styles.strip}>
       <View style={styles.edge} />
       <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
         <View role="tablist" aria-label={label} style={styles.tabs}>
@@ -45,11 +46,14 @@ export function IndexTabs({ label, tabs, selected, onSelect }) {
           })}
         </View>
       </ScrollView>
+      {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  strip: { flexDirection: 'row', alignItems: 'flex-end' },
+  trailing: { maxWidth: '55%', paddingRight: space.xs },
   edge: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 1, backgroundColor: colors.rule },
   tabs: { flexDirection: 'row', gap: space.xs, paddingHorizontal: space.lg },
   tab: {

@@ -1,0 +1,2 @@
+/** @type {import('../navigation/feature').Feature} */
+export const evidence = {};

@@ -1,0 +1,7 @@
+export { useMembership } from './company';
+export { CompanyScreen } from './CompanyScreen';
+export { reasonFor, useOutcomeToast } from './failures';
+export { useAppNavigation, useGo, useParams } from './navigation';
+export { useSlot } from './slots';
+export { useRefresh } from './useRefresh';
+export { useWide } from './useWide';
