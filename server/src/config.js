@@ -18,6 +18,10 @@ const Settings = z.object({
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com'),
   MAIL_FROM: z.optional(z.string()),
   OPERATOR_TOKEN: z.optional(z.string()),
+  FCM_CREDENTIALS: z.optional(z.string()),
+  FCM_URL: address(/^https?$/, 'https://fcm.googleapis.com'),
+  BUGSNAG_API_KEY: z.optional(z.string().check(z.regex(/^[0-9a-f]{32}$/i, 'must be 32 hex digits'))),
+  BUGSNAG_ENDPOINT: address(/^https?$/, 'https://notify.bugsnag.com'),
   LOG_LEVEL: z.optional(z.enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info')),
   WEB_DIR: z._default(z.string(), fileURLToPath(new URL('../../dist', import.meta.url))),
 });
@@ -62,6 +66,14 @@ export function readConfig(env, { demo = false } = {}) {
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
     operatorToken: settings.OPERATOR_TOKEN,
+    fcmCredentials: settings.FCM_CREDENTIALS,
+    fcmUrl: settings.FCM_URL,
+    bugsnag: settings.BUGSNAG_API_KEY
+      ? {
+          apiKey: settings.BUGSNAG_API_KEY,
+          endpoint: settings.BUGSNAG_ENDPOINT ?? 'https://notify.bugsnag.com',
+        }
+      : undefined,
     // In a terminal, a line for each request would bury the printed sign-in links.
     logLevel: settings.LOG_LEVEL ?? (process.stdout.isTTY ? 'warn' : 'info'),
     webDir: resolve(settings.WEB_DIR),

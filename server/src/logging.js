@@ -1,26 +1,35 @@
+import Bugsnag from '@bugsnag/node';
+import { bugsnagOptions, describeError, reporterFor } from '@shared-compliance/contract/error-report';
 import { pino } from 'pino';
+import { VERSION } from './version.js';
 
 /** @import { Config } from './config.js' */
 
-/**
- * An error's message can quote an address, a token or a guest's text, so only its kind and place are logged.
- * @param {unknown} error
- */
-function describe(error) {
-  const {
-    name,
-    code,
-    stack = '',
-  } = /** @type {NodeJS.ErrnoException} */ (error instanceof Error ? error : {});
-  return { type: name, code, frames: stack.split('\n').filter((line) => /^ +at .+:\d+:\d+\)?$/.test(line)) };
+/** @param {Config} config */
+function bugsnagClient({ bugsnag }) {
+  if (!bugsnag) return undefined;
+  // Uncaught errors reach report() as the server shuts down, so Bugsnag's own handlers would send them twice.
+  return Bugsnag.default.createClient({
+    ...bugsnagOptions({ ...bugsnag, appVersion: VERSION }),
+    autoDetectErrors: false,
+  });
 }
 
-/** @param {Config} config @param {import('pino').DestinationStream} [destination] */
+/**
+ * An error's message can quote an address, a token or a guest's text, so the log and Bugsnag get only
+ * what the shared allow-list lets through.
+ * @param {Config} config
+ * @param {import('pino').DestinationStream} [destination]
+ */
 export function createLogging(config, destination) {
   const log = pino({ level: config.logLevel, base: undefined }, destination);
+  const reporter = reporterFor(bugsnagClient(config));
   return {
     log,
     /** @param {unknown} error @param {string} where */
-    report: (error, where) => log.error({ where, error: describe(error) }),
+    report(error, where) {
+      log.error({ where, error: describeError(error) });
+      reporter.report(error);
+    },
   };
 }

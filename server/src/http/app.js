@@ -45,6 +45,15 @@ export async function buildApp(ctx) {
     throw new Refusal('not_found', 'There is no such call. /openapi.json lists them.');
   });
   acceptEmptyJson(app);
+  // Mail clients unsubscribe by posting a form. Only calls that take no body accept one.
+  app.addContentTypeParser(
+    'application/x-www-form-urlencoded',
+    { parseAs: 'buffer' },
+    (request, body, done) =>
+      'body' in request.routeOptions.config && body.length > 0
+        ? done(new Refusal('unsupported_media_type', 'Send the body as application/json.'))
+        : done(null),
+  );
 
   await app.register(helmet, {
     contentSecurityPolicy: {

@@ -12,6 +12,9 @@ export const CONSOLE_COOKIE = 'console_session';
 /** @param {FastifyRequest} request */
 export const bearerOf = (request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
+/** @param {FastifyRequest} request @returns {string | undefined} */
+export const cookieOf = (request) => request.server.parseCookie(request.headers.cookie ?? '')[CONSOLE_COOKIE];
+
 /** Another site can neither set this header nor, with SameSite, send the cookie. @param {FastifyRequest} request */
 export function assertFromConsole(request) {
   if (request.method === 'GET' || request.method === 'HEAD' || request.headers[CONSOLE_HEADER]) return;
@@ -30,8 +33,7 @@ export function credentialOf(request, access) {
   const bearer = bearerOf(request);
   if (bearer) return { tokenHash: hashToken(bearer), scope: access === 'session' ? null : access };
 
-  const cookie =
-    access !== 'guest' && request.server.parseCookie(request.headers.cookie ?? '')[CONSOLE_COOKIE];
+  const cookie = access !== 'guest' && cookieOf(request);
   if (!cookie) throw new Refusal('unauthenticated', 'Sign in first.');
   assertFromConsole(request);
   return { tokenHash: hashToken(cookie), scope: 'host' };

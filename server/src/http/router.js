@@ -71,7 +71,10 @@ export function createRouter(app, ctx) {
     app.route({
       method: route.method,
       url: route.path,
-      config: { swaggerTransform: ({ url }) => ({ url, schema: describeRoute(route, Params, status) }) },
+      config: {
+        ...route,
+        swaggerTransform: ({ url }) => ({ url, schema: describeRoute(route, Params, status) }),
+      },
       async handler(request, reply) {
         const credential = /** @type {Credential} */ (admit(request, route));
         const params = /** @type {Record<string, string>} */ (parseInput(Params, request.params, 'path'));

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { extname, join } from 'node:path';
 import fastifyStatic from '@fastify/static';
+import escape from 'escape-html';
 import { newToken } from '../secrets.js';
 
 /**
@@ -12,12 +13,13 @@ import { newToken } from '../secrets.js';
 const COMMON_POLICY =
   "default-src 'self'; img-src 'self' data: blob:; object-src 'none'; base-uri 'none'; form-action 'self'; frame-ancestors 'none'";
 
-/** @type {Record<string, (nonce: string) => string>} */
+/** @type {Record<string, (nonce: string, reports: string) => string>} */
 const POLICIES = {
   // React Native for Web writes style elements; pdf.js decodes scans in WebAssembly and reads saved files as blobs.
-  app: () =>
-    `${COMMON_POLICY}; script-src 'self' 'wasm-unsafe-eval'; style-src 'self' 'unsafe-inline'; font-src 'self' data:; connect-src 'self' blob: data:; worker-src 'self' blob:`,
-  console: (nonce) => `${COMMON_POLICY}; style-src 'self' 'nonce-${nonce}'`,
+  app: (_nonce, reports) =>
+    `${COMMON_POLICY}; script-src 'self' 'wasm-unsafe-eval'; style-src 'self' 'unsafe-inline'; font-src 'self' data:; connect-src 'self' blob: data: ${reports}; worker-src 'self' blob:`,
+  console: (nonce, reports) =>
+    `${COMMON_POLICY}; style-src 'self' 'nonce-${nonce}'; connect-src 'self' ${reports}`,
 };
 
 /** Bundlers put a content hash in these names. */
@@ -30,6 +32,8 @@ const HASHED = /[\\/](_expo|assets)[\\/]/;
  */
 export async function serveWebApps(app, config) {
   await app.register(fastifyStatic, { serve: false, preCompressed: true, cacheControl: false });
+  const { apiKey = '', endpoint = '' } = config.bugsnag ?? {};
+  const reportsOrigin = endpoint && new URL(endpoint).origin;
 
   for (const [name, policy] of Object.entries(POLICIES)) {
     const root = join(config.webDir, name);
@@ -37,7 +41,7 @@ export async function serveWebApps(app, config) {
     app.get(`/${name}/*`, async (request, reply) => {
       const path = /** @type {{ '*': string }} */ (request.params)['*'];
       const nonce = newToken();
-      reply.header('content-security-policy', policy(nonce));
+      reply.header('content-security-policy', policy(nonce, reportsOrigin));
       reply.header(
         'cache-control',
         HASHED.test(`/${path}`) ? 'public, max-age=31536000, immutable' : 'no-cache',
@@ -46,9 +50,11 @@ export async function serveWebApps(app, config) {
 
       const page = join(root, 'index.html');
       if (!existsSync(page)) return reply.code(503).send(`This server was installed without /${name}.`);
-      return reply
-        .type('text/html; charset=utf-8')
-        .send((await readFile(page, 'utf8')).replaceAll('__CSP_NONCE__', nonce));
+      const html = (await readFile(page, 'utf8'))
+        .replaceAll('__CSP_NONCE__', nonce)
+        .replace('__BUGSNAG_API_KEY__', apiKey)
+        .replace('__BUGSNAG_ENDPOINT__', () => escape(endpoint));
+      return reply.type('text/html; charset=utf-8').send(html);
     });
   }
 

@@ -8,7 +8,7 @@ export function openOutbox(dataDir) {
   const parsed = new Map();
 
   async function parse(name) {
-    const { to, subject, text, html, headers } = await simpleParser(await readFile(join(folder, name)));
+    const { to, subject, text, html, headerLines } = await simpleParser(await readFile(join(folder, name)));
     const [link, token] = /\S+\/sign-in#token=([\w-]+)/.exec(text) ?? [];
     const code = /^\d{8}$/m.exec(text)?.[0];
     return {
@@ -17,7 +17,7 @@ export function openOutbox(dataDir) {
       subject,
       text,
       html,
-      headerNames: [...headers.keys()],
+      headerLines,
       link,
       token,
       code,

@@ -8,7 +8,7 @@ import {
 } from '@shared-compliance/contract/auth';
 import { Refusal } from '@shared-compliance/contract/errors';
 import { SESSION_IDLE_DAYS } from '@shared-compliance/contract/limits';
-import { assertFromConsole, bearerOf, CONSOLE_COOKIE } from '../../http/credentials.js';
+import { assertFromConsole, bearerOf, CONSOLE_COOKIE, cookieOf } from '../../http/credentials.js';
 import { chooseLanguage, currentUser, endSession, queueSignInMail, signIn } from './service.js';
 
 /**
@@ -60,6 +60,10 @@ export function authRoutes({ handle, transact }, ctx) {
     if (!bearerOf(request)) reply.clearCookie(CONSOLE_COOKIE, { path: '/' });
   });
 
-  transact(getMe, currentUser);
+  transact(getMe, (tx, { request, reply }) => {
+    // The console asks at every start, which keeps its cookie sliding along with the session.
+    if (!bearerOf(request)) setConsoleCookie(ctx, reply, /** @type {string} */ (cookieOf(request)));
+    return currentUser(tx);
+  });
   transact(setLanguage, (tx, { body }) => chooseLanguage(tx, body.language));
 }
