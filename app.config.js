@@ -76,7 +76,8 @@ const plugins = ({ isRelease, firebase }) => [
   ],
   '@config-plugins/react-native-blob-util',
   '@config-plugins/react-native-pdf',
-  '@bacons/apple-targets',
+  // An export makes no native project, and the plugin would warn every web build about Apple signing.
+  ...(process.argv.includes('export') ? [] : ['@bacons/apple-targets']),
   ['./plugins/withStorageSize', { megabytes: 64 }],
 ];
 
