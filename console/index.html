@@ -6,6 +6,7 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="robots" content="noindex" />
     <meta name="bugsnag-api-key" content="__BUGSNAG_API_KEY__" />
+    <meta name="bugsnag-endpoint" content="__BUGSNAG_ENDPOINT__" />
     <link rel="icon" href="/icon.svg" />
     <title>Supplier console</title>
   </head>

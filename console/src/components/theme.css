@@ -44,6 +44,8 @@ body {
 .mantine-Input-wrapper {
   --input-height-sm: var(--control);
   --input-color: var(--ink);
+  --input-placeholder-color: var(--muted);
+  --input-padding-y-sm: 0.625rem;
 }
 
 .mantine-Input-wrapper:not([data-error], [data-variant='unstyled']) {
@@ -75,8 +77,13 @@ body {
   border-color: var(--outline);
 }
 
+[role='listbox'] {
+  max-height: min(20rem, 45dvh);
+  overflow-y: auto;
+}
+
 .mantine-Menu-item,
-.mantine-Combobox-option {
+[data-combobox-option] {
   min-height: var(--control);
 }
 
@@ -93,7 +100,7 @@ body {
 
 .mantine-Popover-dropdown,
 .mantine-Menu-dropdown,
-.mantine-Combobox-dropdown,
+[data-composed],
 .mantine-Notification-root {
   border-color: var(--outline);
   box-shadow: none;

@@ -79,7 +79,8 @@ function variantColorResolver({ color, variant }) {
 /** Mantine's greys, lightest first, so that its own parts take the same colours. @param {string} names */
 const ramp = (names) => colorsTuple(names.split(' ').map((name) => `var(--${name})`));
 const FONT = '"Public Sans Variable", system-ui, sans-serif';
-const CLOSE = { closeButtonProps: { 'aria-label': 'Close', size: 44 } };
+/** The list itself scrolls, as assistive technology expects of a combobox. */
+const OWN_SCROLL = { defaultProps: { withScrollArea: false } };
 
 export const theme = createTheme({
   fontFamily: FONT,
@@ -110,8 +111,21 @@ export const theme = createTheme({
     Anchor: { defaultProps: { inherit: true, underline: 'always' } },
     Checkbox: { defaultProps: { iconColor: 'var(--on-accent)', radius: 4 } },
     Radio: { defaultProps: { iconColor: 'var(--on-accent)' } },
-    Drawer: { defaultProps: CLOSE },
-    Modal: { defaultProps: { ...CLOSE, padding: 'lg', xOffset: 12, transitionProps: { duration: 0 } } },
+    // Its header element would count as a second banner.
+    ModalHeader: { defaultProps: { role: 'none' } },
+    ModalOverlay: { defaultProps: { color: TOKENS.ground[1], backgroundOpacity: 0.6 } },
+    Pill: { defaultProps: { radius: 4 } },
+    Autocomplete: OWN_SCROLL,
+    MultiSelect: OWN_SCROLL,
+    Select: OWN_SCROLL,
+    Modal: {
+      defaultProps: {
+        closeButtonProps: { 'aria-label': 'Close', size: 44, iconSize: 20 },
+        padding: 'lg',
+        xOffset: 12,
+        transitionProps: { duration: 0 },
+      },
+    },
     Menu: {
       defaultProps: {
         position: 'bottom-end',

@@ -1,12 +1,14 @@
 import { bugsnagOptions, reporterFor } from '@shared-compliance/contract/error-report';
 import { version } from '../../package.json';
 
-/** The server fills this in when it has a key. Until then the library is not even fetched. */
-const apiKey = document.querySelector('meta[name="bugsnag-api-key"]')?.getAttribute('content') ?? '';
+/** The server fills these in. Without a key, the library is not even fetched. */
+const [apiKey, endpoint] = ['api-key', 'endpoint'].map(
+  (name) => document.querySelector(`meta[name="bugsnag-${name}"]`)?.getAttribute('content') ?? '',
+);
 
 const reporter = /^[0-9a-f]{32}$/i.test(apiKey)
   ? import('@bugsnag/js').then(({ default: Bugsnag }) =>
-      reporterFor(Bugsnag.createClient(bugsnagOptions({ apiKey, appVersion: version }))),
+      reporterFor(Bugsnag.createClient(bugsnagOptions({ apiKey, endpoint, appVersion: version }))),
     )
   : undefined;
 

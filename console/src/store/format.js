@@ -35,3 +35,6 @@ export function clockIn(timeZone) {
 
 /** Formats a YYYY-MM-DD date, which belongs to no time zone. */
 export const formatDay = clockIn('UTC').date;
+
+/** Stands in for the blank name of someone whose account was deleted. */
+export const ERASED = 'Deleted account';

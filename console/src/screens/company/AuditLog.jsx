@@ -6,7 +6,7 @@ import { Toolbar } from '../../components/Sheet.jsx';
 import { Empty } from '../../components/States.jsx';
 import { useCompany } from '../../store/company.js';
 import { useFilters } from '../../store/filters.js';
-import { formatNumber } from '../../store/format.js';
+import { ERASED, formatNumber } from '../../store/format.js';
 import { usePagedRoute } from '../../store/queries.js';
 
 /** @import { AuditEntry } from '@shared-compliance/contract/host/audit' */
@@ -37,6 +37,7 @@ function inWords(name) {
 const detailOf = ({ subject, details }) =>
   [
     subject.name,
+    details.membershipName,
     ...Object.entries(details).map(
       ([name, value]) => typeof value === 'number' && `${inWords(name)}: ${formatNumber(value)}`,
     ),
@@ -47,7 +48,7 @@ const detailOf = ({ subject, details }) =>
 /** @param {AuditEntry['actor']} actor */
 function actorOf({ kind, name }) {
   if (kind === 'operator') return 'Server operator';
-  return kind === 'api_key' ? `${name} (API key)` : (name ?? 'Erased team member');
+  return kind === 'api_key' ? `${name} (API key)` : name || ERASED;
 }
 
 export function AuditLog() {

@@ -10,7 +10,7 @@ import { Columns, Page } from '../../components/Page.jsx';
 import { Sheet } from '../../components/Sheet.jsx';
 import { Empty, Notice } from '../../components/States.jsx';
 import { useCompany } from '../../store/company.js';
-import { formatNumber, plural } from '../../store/format.js';
+import { ERASED, formatNumber, plural } from '../../store/format.js';
 import { usePagedRoute, useRoute } from '../../store/queries.js';
 import { DocumentTitle } from '../documents/DocumentCells.jsx';
 import { NotFound, RecordPage } from '../shell/Mishaps.jsx';
@@ -49,7 +49,7 @@ function Record({ customer }) {
   );
   return (
     <Page
-      title={customer.displayName}
+      title={customer.displayName || ERASED}
       lead={customer.organisation}
       back={{ to: to('/customers'), label: 'Customers' }}
       actions={

@@ -11,7 +11,7 @@ import { Sheet } from '../../components/Sheet.jsx';
 import { Empty } from '../../components/States.jsx';
 import { useCompany } from '../../store/company.js';
 import { useFilters } from '../../store/filters.js';
-import { formatNumber } from '../../store/format.js';
+import { ERASED, formatNumber } from '../../store/format.js';
 import { usePagedRoute } from '../../store/queries.js';
 import { useCustomerActions } from './customer-actions.jsx';
 import { MembershipTag } from './MembershipTag.jsx';
@@ -109,7 +109,7 @@ export function Customers() {
                 header: 'Customer',
                 cell: ({ id, displayName, invitedEmail }) => (
                   <RowTitle to={to(`/customers/${id}`)} detail={invitedEmail}>
-                    {displayName}
+                    {displayName || ERASED}
                   </RowTitle>
                 ),
               },

@@ -68,7 +68,7 @@ export function RecipientPicker({ value = [], onChange, peopleOnly, ...input }) 
       // The list would cover the button that usually comes next.
       onOptionSubmit={() => setOpened(false)}
       openOnFocus={false}
-      maxDropdownHeight={320}
+
       comboboxProps={{ styles: { dropdown: { minWidth: '18rem' } } }}
       nothingFoundMessage={found.error?.message ?? (found.settled ? nothing : 'Searching…')}
       renderOption={({ option, checked }) => (

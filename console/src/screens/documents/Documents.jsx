@@ -74,7 +74,7 @@ export function Documents() {
               value={view.value}
               onChange={(event) => filter({ show: event.currentTarget.value })}
             />
-            <Text role="status" size="sm" c="dimmed" ta="right" miw={100} ml="auto">
+            <Text role="status" size="sm" c="dimmed" ta="right" miw={88} ml="auto">
               {documents.data && plural(documents.data.total, 'document')}
             </Text>
           </>

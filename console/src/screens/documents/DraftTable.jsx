@@ -1,5 +1,5 @@
 import { ActionIcon, Anchor, Button, Checkbox, Text, TextInput } from '@mantine/core';
-import { ListPlus, Pencil, X } from 'lucide-react';
+import { Pencil, X } from 'lucide-react';
 import { memo, useState } from 'react';
 import { PdfPreview } from '../../components/PdfPreview.jsx';
 import { Sheet } from '../../components/Sheet.jsx';
@@ -158,14 +158,11 @@ const DraftRow = memo(
           )}
         </Text>
         <div className={classes.actions}>
-          <ActionIcon
-            aria-label="Compliance details"
-            title="Compliance details"
-            disabled={locked}
-            onClick={() => onEdit([draft])}
-          >
-            <ListPlus size={20} />
-          </ActionIcon>
+          {!locked && (
+            <Button variant="subtle" px="xs" onClick={() => onEdit([draft])}>
+              Details
+            </Button>
+          )}
           <ActionIcon
             aria-label="Remove"
             title="Remove"

@@ -5,7 +5,7 @@
     'title title title'
     'type type type'
     'recipients recipients recipients'
-    / 1.75rem minmax(0, 1fr) 5rem;
+    / 1.75rem minmax(0, 1fr) 6.5rem;
   align-items: start;
   gap: 0.5rem;
   padding: 0.25rem 1rem 1rem;
@@ -54,6 +54,9 @@
 .actions {
   display: flex;
   grid-area: actions;
+  justify-content: flex-end;
+  margin-right: -0.5rem;
+  margin-left: -0.25rem;
 }
 
 @container (min-width: 48rem) {
@@ -61,7 +64,7 @@
     grid-template:
       'select title type recipients actions'
       '. file file file .'
-      / 1.5rem minmax(0, 4fr) 12.5rem minmax(0, 3fr) 5rem;
+      / 1.5rem minmax(0, 4fr) 12.5rem minmax(0, 3fr) 6.5rem;
     row-gap: 0.25rem;
     padding: 0.75rem 1rem 0.5rem;
   }

@@ -1,4 +1,4 @@
-import { Button, Text } from '@mantine/core';
+import { Button, NativeSelect, Text } from '@mantine/core';
 import {
   exportRecipients,
   listRecipients,
@@ -10,7 +10,7 @@ import { BellRing, UserPlus, Users } from 'lucide-react';
 import { useState } from 'react';
 import { QueryTable, RowTitle } from '../../components/DataTable.jsx';
 import { Confirm } from '../../components/Dialog.jsx';
-import { IndexTabs } from '../../components/IndexTabs.jsx';
+
 import { RowMenu } from '../../components/RowMenu.jsx';
 import { SearchField } from '../../components/SearchField.jsx';
 import { Sheet } from '../../components/Sheet.jsx';
@@ -19,7 +19,7 @@ import { Tag } from '../../components/Tag.jsx';
 import { urlOf } from '../../store/api.js';
 import { useCompany } from '../../store/company.js';
 import { useFilters } from '../../store/filters.js';
-import { formatNumber, plural } from '../../store/format.js';
+import { ERASED, formatNumber, plural } from '../../store/format.js';
 import { useAction, usePagedRoute } from '../../store/queries.js';
 import { AddRecipients, RemoveRecipient } from './RecipientChanges.jsx';
 
@@ -52,18 +52,22 @@ export function Receipts({ document }) {
   const published = document.status === 'published';
   const waiting = document.recipientCount - document.openedCount;
   const counts = recipients.data?.counts;
-  /** @type {(value: Recipient['state'], label: string) => { value: string, label: string, count?: string }} */
-  const tab = (value, label) => ({ value, label, count: counts && formatNumber(counts[value]) });
+  /** @type {(value: Recipient['state'], label: string) => { value: string, label: string }} */
+  const option = (value, label) => ({
+    value,
+    label: counts ? `${label} (${formatNumber(counts[value])})` : label,
+  });
 
   /** @param {Recipient} recipient */
   const menu = (recipient) => (
     <RowMenu
       label={`Actions for ${recipient.displayName}`}
       items={[
-        recipient.state !== 'opened' && {
-          label: 'Remind',
-          onClick: () => remind.mutate({ params, body: { membershipIds: [recipient.membershipId] } }),
-        },
+        recipient.state !== 'opened' &&
+          !recipient.revoked && {
+            label: 'Remind',
+            onClick: () => remind.mutate({ params, body: { membershipIds: [recipient.membershipId] } }),
+          },
         { label: 'Remove', danger: true, onClick: () => setDialog(recipient) },
       ]}
     />
@@ -92,19 +96,6 @@ export function Receipts({ document }) {
           </>
         )
       }
-      tabs={
-        <IndexTabs
-          label="Show recipients"
-          value={state ?? ''}
-          onChange={(value) => filter({ show: value })}
-          tabs={[
-            { value: '', label: 'Everyone' },
-            tab('unopened', 'Not opened'),
-            ...(document.version > 1 ? [tab('opened_earlier', 'Old version only')] : []),
-            tab('opened', 'Opened'),
-          ]}
-        />
-      }
       toolbar={
         <>
           <SearchField
@@ -112,7 +103,18 @@ export function Receipts({ document }) {
             value={search}
             onSearch={(text) => filter({ search: text })}
           />
-          <Button component="a" href={urlOf(exportRecipients, { params })} download variant="subtle">
+          <NativeSelect
+            aria-label="Show recipients"
+            value={state ?? ''}
+            onChange={(event) => filter({ show: event.currentTarget.value })}
+            data={[
+              { value: '', label: 'Everyone' },
+              option('unopened', 'Not opened'),
+              ...(document.version > 1 ? [option('opened_earlier', 'Old version only')] : []),
+              option('opened', 'Opened'),
+            ]}
+          />
+          <Button component="a" href={urlOf(exportRecipients, { params })} download variant="subtle" px="xs">
             Export CSV
           </Button>
         </>
@@ -126,7 +128,9 @@ export function Receipts({ document }) {
           {
             header: 'Recipient',
             cell: ({ displayName, organisation, email }) => (
-              <RowTitle detail={`${organisation} · ${email}`}>{displayName}</RowTitle>
+              <RowTitle detail={[organisation, email].filter(Boolean).join(' · ')}>
+                {displayName || ERASED}
+              </RowTitle>
             ),
           },
           { header: 'Receipt', width: 170, cell: (recipient) => <Receipt recipient={recipient} /> },
@@ -134,21 +138,23 @@ export function Receipts({ document }) {
         ]}
         empty={
           <Empty icon={Users} title={state || search ? 'Nobody matches' : 'Nobody holds this document'}>
-            {state || search ? 'Try other words, or another tab.' : published && 'Add recipients to send it.'}
+            {state || search
+              ? 'Try other words, or another filter.'
+              : published && 'Add recipients to send it.'}
           </Empty>
         }
       />
       {dialog === 'add' && <AddRecipients document={document} onClose={close} />}
       {dialog === 'remind' && (
         <Confirm
-          title={`Remind ${plural(waiting, 'person', 'people')}?`}
+          title="Send reminders?"
           confirmLabel="Send reminders"
           action={{ isPending: remind.isPending, error: null }}
           onConfirm={() => remind.mutate({ params, body: {} })}
           onClose={close}
         >
-          Everyone who has not opened version {document.version} gets a mail, unless they were reminded in the
-          last {REMINDER_GAP_HOURS} hours.
+          Every present customer who has not opened version {document.version} gets a mail, unless they were
+          reminded in the last {REMINDER_GAP_HOURS} hours.
         </Confirm>
       )}
       {dialog && typeof dialog === 'object' && (
@@ -159,16 +165,17 @@ export function Receipts({ document }) {
 }
 
 /** @param {{ recipient: Recipient }} props */
-function Receipt({ recipient: { state, openedAt, openedVersion, remindedAt, sentAt, joined } }) {
+function Receipt({ recipient: { state, openedAt, openedVersion, remindedAt, sentAt, joined, revoked } }) {
   const { clock } = useCompany();
   const since = remindedAt ? `Reminded ${clock.date(remindedAt)}` : `Sent ${clock.date(sentAt)}`;
   return (
     <>
       {state === 'opened' && <Tag tone="success">Opened</Tag>}
       {state === 'opened_earlier' && <Tag tone="danger">Opened only version {openedVersion}</Tag>}
-      {state === 'unopened' && <Tag>{joined ? 'Not opened' : 'Not joined'}</Tag>}
+      {state === 'unopened' && <Tag>{joined || revoked ? 'Not opened' : 'Not joined'}</Tag>}
       <Text size="xs" c="dimmed" mt={2} className="figures">
         {openedAt ? clock.dateTime(openedAt) : since}
+        {revoked && ' · Access revoked'}
       </Text>
     </>
   );
