@@ -50,7 +50,9 @@ export const download =
     if (outcome.ok || outcome.code === 'device_storage') return outcome;
 
     // A failed download does not say who refused it. An ordinary call tells a portal from a 401 or a revocation.
-    const probe = await dispatch(refreshCompanies());
+    const probing = dispatch(refreshCompanies());
+    if (outcome.code === 'offline') return outcome;
+    const probe = await probing;
     if (!stillWanted()) return failure('dropped');
     return probe.ok ? outcome : probe;
   };

@@ -1,4 +1,5 @@
 import { CHANGED, MEMBERSHIP_REVOKED } from '@shared-compliance/contract/live';
+import { refreshCompanies } from '../companies/refresh';
 import { sessionStarted } from '../session/slice';
 import { revokeRetiredTokens } from '../session/tokens';
 import { syncAll, syncTopic } from '../sync/thunks';
@@ -45,12 +46,6 @@ export const connectionFeature = {
     () =>
     (dispatch, getState, { foreground, network, socket }) => {
       const catchUp = () => void dispatch(getState().session.user ? syncAll() : revokeRetiredTokens());
-      /** @param {boolean} connected */
-      const onSocket = (connected) => () => {
-        dispatch(socketChanged({ connected }));
-        // Missed events are not replayed, and a cut may mean a revoked session or a server that is down.
-        if (getState().session.user) catchUp();
-      };
 
       dispatch(foregroundChanged({ foreground: foreground.isActive() }));
       const stops = [
@@ -59,8 +54,16 @@ export const connectionFeature = {
           dispatch(foregroundChanged({ foreground: active }));
           if (active) catchUp();
         }),
-        socket.on('connect', onSocket(true)),
-        socket.on('disconnect', onSocket(false)),
+        socket.on('connect', () => {
+          dispatch(socketChanged({ connected: true }));
+          // Events sent while there was no socket are not replayed.
+          catchUp();
+        }),
+        socket.on('disconnect', () => {
+          dispatch(socketChanged({ connected: false }));
+          // The session may have been ended, or the server may be down.
+          void dispatch(refreshCompanies());
+        }),
         socket.on(MEMBERSHIP_REVOKED, catchUp),
         socket.on(CHANGED, (changed) => void dispatch(syncTopic(/** @type {Changed} */ (changed)))),
         socket.disconnect,

@@ -1,36 +1,43 @@
-import { ACK_TIMEOUT_MS } from '@shared-compliance/contract/limits';
+import { ACK_TIMEOUT_MS, REQUEST_TIMEOUT_MS } from '@shared-compliance/contract/limits';
 import { io } from 'socket.io-client';
 import { failure, success } from '../outcome';
 
 /** @import { Outcome } from '../types' */
 
-/** @param {{ serverUrl: string }} options */
+/**
+ * It never reconnects by itself: Socket.IO would not after a refusal or a server-side cut, so the store
+ * decides in every case.
+ *
+ * @param {{ serverUrl: string }} options
+ */
 export function createSocket({ serverUrl }) {
-  // Long polling would need every request of a session to reach the same server.
-  const socket = io(serverUrl, { autoConnect: false, forceNew: true, transports: ['websocket'] });
-  // What is left in the buffer would be sent on the next connection, perhaps in someone else's session.
-  const dropUnsent = () => void (socket.sendBuffer = []);
-  socket.on('disconnect', dropUnsent);
-
-  /** @type {string | null} */
+  const socket = io(serverUrl, {
+    autoConnect: false,
+    forceNew: true,
+    reconnection: false,
+    timeout: REQUEST_TIMEOUT_MS,
+    // Long polling would need every request of a session to reach the same server.
+    transports: ['websocket'],
+  });
+  /** The session that is connected or connecting. @type {string | null} */
   let sessionToken = null;
 
-  function disconnect() {
+  function onClosed() {
     sessionToken = null;
+    // What is left in the buffer would be sent on the next connection, perhaps in someone else's session.
+    socket.sendBuffer = [];
+  }
+  socket.on('disconnect', onClosed).on('connect_error', onClosed);
+
+  function disconnect() {
     socket.disconnect();
-    dropUnsent();
+    onClosed();
   }
 
   return {
-    /**
-     * Connects now, unless connected. Socket.IO does not try again by itself after the server has refused or
-     * cut a socket, and otherwise waits out its back-off, so this is called whenever the server has answered.
-     *
-     * @param {string} token
-     */
+    /** Does nothing while this session is connected or connecting. @param {string} token */
     connect(token) {
-      const opening = socket.active && !socket.io._reconnecting;
-      if (token === sessionToken && (socket.connected || opening)) return;
+      if (token === sessionToken) return;
       disconnect();
       sessionToken = token;
       socket.auth = { token };
