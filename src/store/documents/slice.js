@@ -107,12 +107,12 @@ const slice = createSlice({
 
     changesReceived(
       state,
-      /** @type {CompanyAction<{ items: Document[], removedIds: string[], cursor?: string, confirmedAt?: string }>} */
+      /** @type {CompanyAction<{ items: Document[], removedIds: string[], cursor: string | null, confirmedAt?: string }>} */
       { payload: { items, removedIds, cursor, confirmedAt } },
     ) {
       const { index, chunks, unsentReads, viewers } = before(state);
       if (confirmedAt) state.confirmedAt = confirmedAt;
-      if (cursor) state.index.cursor = cursor;
+      state.index.cursor = cursor;
       if (cursor !== index.cursor) storeConfirmedAt(state);
       if (items.length === 0 && removedIds.length === 0) return;
 

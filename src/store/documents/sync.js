@@ -84,7 +84,7 @@ const fetchChanges = (companyId) => async (dispatch, getState) => {
       changesReceived(
         hasMore
           ? // Until it is known what a full sync leaves out, an interrupted one must start again.
-            { companyId, items, removedIds, cursor: unlisted.size === 0 ? cursor : undefined }
+            { companyId, items, removedIds, cursor: unlisted.size === 0 ? cursor : null }
           : {
               companyId,
               items,

@@ -12,7 +12,8 @@ beforeEach(async () => {
   const http = createServer();
   heard = [];
   refusals = 0;
-  server = new Server(http)
+  server = new Server(http);
+  server
     .use(({ handshake }, proceed) =>
       proceed(handshake.auth.token === 'bad' ? new Error(`${++refusals}`) : undefined),
     )
