@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 import Papa from 'papaparse';
 import { startTestServer } from '../support/server.js';
-import { correct, hostOf, mailSettled } from './support.js';
+import { hostOf, mailSettled } from './support.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -141,7 +141,10 @@ test('recipients show who opened the current version, only an earlier one, or no
   ];
   const document = await world.publish(company, [ann, bo, cy, di]);
   await open(bo, document);
-  await correct(server, document);
+  await host.upload('POST', `/host/documents/${document.id}/versions`, {
+    reason: 'Wrong lot',
+    file: await world.makePdf(),
+  });
   const { readAt } = await open(ann, document);
   await world.removeRecipient(company, document, di);
   await world.revoke(company, cy);

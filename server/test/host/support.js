@@ -41,20 +41,3 @@ export const mailSettled = (server) =>
     );
     return waiting.length === 0;
   }, 'the mail queue to empty');
-
-/** Stands in for a correction's upload, where only the resulting records matter. */
-export async function correct({ ctx }, document) {
-  const [{ changeDocument }, { queueHolders }] = await Promise.all([
-    import('../../src/features/documents/host-service.js'),
-    import('../../src/features/documents/delivery-queries.js'),
-  ]);
-  await changeDocument(ctx, ctx.db.system, document.id, async (tx) => {
-    await tx.client.query(
-      `insert into document_versions select (jsonb_populate_record(v, '{"version": 2, "reason": "Wrong lot"}')).*
-       from document_versions v where document_id = $1`,
-      [document.id],
-    );
-    await tx.client.query('update documents set version = 2 where id = $1', [document.id]);
-    await queueHolders(tx, document.id);
-  });
-}

@@ -22,7 +22,7 @@ export const selectEntries = (tx, companyId, { kind, subjectId, ...paging }) =>
     tx,
     {
       rows: sql`
-        select * from audit_log where company_id = ${companyId}
+        select *, (detail ->> 'membershipId')::uuid as membership_id from audit_log where company_id = ${companyId}
         ${kind ? sql`and split_part(action, '.', 1) = ${kind}` : empty}
         ${subjectId ? sql`and subject_id = ${subjectId}` : empty}`,
       order: { id: 'bigint' },
@@ -30,7 +30,7 @@ export const selectEntries = (tx, companyId, { kind, subjectId, ...paging }) =>
       extras: sql`
         ${SUBJECT_NAME} as subject_name,
         (select display_name from memberships where id = page.actor_membership_id) as actor_name,
-        (select display_name from memberships where id = (page.detail ->> 'membershipId')::uuid) as membership_name`,
+        (select display_name from memberships where id = page.membership_id) as membership_name`,
     },
     paging,
   );

@@ -19,11 +19,11 @@ const HELD = sql`from deliveries where membership_id = page.id and state = 'curr
 const DOCUMENT_COUNTS = sql`
   (select count(*) ${HELD}) as document_count, (select count(read_at) ${HELD}) as opened_count`;
 
-/** Of someone invited more than once, only the latest membership. @param {string} companyId @param {Partial<CustomerQuery>} filter */
+/** Of someone invited more than once, only the latest membership, and none of someone erased. @param {string} companyId @param {Partial<CustomerQuery>} filter */
 export const customersOf = (companyId, { search = '', organisationId } = {}) => sql`
   select *, ${PERSON_KEYS} from (
     ${HOSTED_MEMBERSHIPS}
-    where m.company_id = ${companyId} and m.role = 'guest'
+    where m.company_id = ${companyId} and m.role = 'guest' and m.invited_email <> ''
       ${organisationId ? sql`and m.organisation_id = ${organisationId}` : empty}
       and (m.status <> 'revoked' or m.id = (
         select id from memberships

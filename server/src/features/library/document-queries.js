@@ -24,12 +24,18 @@ export const VALID_UNTIL = ofVersion(sql`(v.details ->> 'validUntil')::date`);
 const SEARCHED = sql`doc.title || ${ofVersion(sql`concat_ws(' ', '', v.details ->> 'reference', v.details ->> 'product',
   v.details ->> 'lot', v.details ->> 'language', v.details ->> 'assessor', v.details ->> 'validUntil')`)}`;
 
+/**
+ * On deliveries `d`. For a published document it means `state = 'current'`. Written that way, a lookup by
+ * document may be planned as a scan of the whole partial index that serves guests.
+ */
+export const HELD = sql`d.state <> 'removed'`;
+
 export const PUBLISHED = sql`doc.status = 'published'`;
 
 /** Someone whose access was revoked never will open it, so nobody waits for them. @param {Sql} condition On deliveries `d`. */
 const waitsFor = (condition) => sql`(
   select true from deliveries d
-  where d.document_id = doc.id and d.state = 'current' and d.read_at is null and ${condition}
+  where d.document_id = doc.id and ${HELD} and d.read_at is null and ${condition}
     and (select status from memberships where id = d.membership_id) <> 'revoked' limit 1)`;
 
 export const WAITING = waitsFor(sql`true`);
@@ -52,7 +58,7 @@ const sentTo = (members, deliveries) => sql`(doc.id in (
 export const documentsOf = (companyId, conditions) =>
   sql`from documents doc where ${join([sql`doc.company_id = ${companyId}`, ...conditions], ' and ')}`;
 
-const READERS = sql`from deliveries where document_id = page.id and state <> 'removed'`;
+const READERS = sql`from deliveries d where document_id = page.id and ${HELD}`;
 
 /**
  * A page of HostedDocuments.
@@ -80,7 +86,6 @@ const selectNewest = (tx, documents, paging) =>
 /** @param {Tx} tx @param {string} companyId @param {DocumentQuery} query @param {string} today */
 export function selectDocuments(tx, companyId, query, today) {
   const { search, type, status, opened, validity, membershipId, organisationId } = query;
-  const held = sql`d.state <> 'removed'`;
   const conditions = [
     matches(SEARCHED, search),
     type && sql`doc.type = ${type}`,
@@ -88,8 +93,8 @@ export function selectDocuments(tx, companyId, query, today) {
     (opened || validity) && PUBLISHED,
     opened && (opened === 'waiting' ? WAITING : sql`${WAITING} is null`),
     validity && hasValidity(validity, today),
-    membershipId && sentTo(sql`m.id = ${membershipId}`, held),
-    organisationId && sentTo(sql`m.organisation_id = ${organisationId}`, held),
+    membershipId && sentTo(sql`m.id = ${membershipId}`, HELD),
+    organisationId && sentTo(sql`m.organisation_id = ${organisationId}`, HELD),
   ];
   return selectNewest(
     tx,

@@ -4,6 +4,7 @@ import { selectPage } from '../../db/paging.js';
 import { matches } from '../../db/search.js';
 import { PERSON_KEYS, PERSON_ORDER, PERSON_TEXT } from '../customers/queries.js';
 import { HOSTED_MEMBERSHIPS } from '../memberships/queries.js';
+import { HELD } from './document-queries.js';
 
 /**
  * @import { Language } from '@shared-compliance/contract/fields'
@@ -38,7 +39,7 @@ const recipientsOf = (documentId, condition) => sql`
       else 'unopened'
     end as state
   from deliveries d, ${personOf(sql`d.membership_id`)}
-  where d.document_id = ${documentId} and d.state <> 'removed' and ${condition}`;
+  where d.document_id = ${documentId} and ${HELD} and ${condition}`;
 
 const OF_RECIPIENT = sql`document_id = page.document_id and membership_id = page.id`;
 const HISTORY = sql`
@@ -67,7 +68,7 @@ export const countByState = (tx, documentId, search) =>
 
 /** @param {Tx} tx @param {string} documentId @returns {Promise<{ membershipId: string }[]>} */
 export const recipientIds = (tx, documentId) =>
-  tx.rows(sql`select membership_id from deliveries where document_id = ${documentId} and state <> 'removed'`);
+  tx.rows(sql`select membership_id from deliveries d where document_id = ${documentId} and ${HELD}`);
 
 /** @param {Tx} tx @param {string} documentId @param {string[]} membershipIds @returns {Promise<(Recipient & { version: number })[]>} */
 export const recipientsAmong = (tx, documentId, membershipIds) =>
@@ -86,7 +87,7 @@ export const unreadRecipients = (tx, documentId) =>
       where document_id = d.document_id and membership_id = d.membership_id and version = d.version and at > ${gapStart(tx)}
     ) is null as due
     from deliveries d
-    where document_id = ${documentId} and state = 'current' and read_at is null
+    where document_id = ${documentId} and ${HELD} and read_at is null
       and (select status from memberships where id = d.membership_id) <> 'revoked'`);
 
 /**
@@ -116,4 +117,4 @@ export const findReminderToMail = (tx, documentId, membershipId) =>
     join documents doc on doc.id = d.document_id
     join companies c on c.id = d.company_id
     where d.document_id = ${documentId} and d.membership_id = ${membershipId}
-      and d.state = 'current' and d.read_at is null and m.status <> 'revoked' and doc.status = 'published'`);
+      and ${HELD} and d.read_at is null and m.status <> 'revoked' and doc.status = 'published'`);

@@ -6,6 +6,7 @@ import {
   BY_PUBLICATION,
   documentsOf,
   hasValidity,
+  HELD,
   PUBLISHED,
   selectHosted,
   VALID_UNTIL,
@@ -59,6 +60,6 @@ export const countCopies = (tx, companyId, from, until) =>
   tx.row(sql`
     select coalesce(sum(copies.sent), 0)::int as sent, coalesce(sum(copies.opened), 0)::int as opened
     from documents doc, lateral (
-      select count(*) as sent, count(read_at) as opened from deliveries where document_id = doc.id and state = 'current'
+      select count(*) as sent, count(read_at) as opened from deliveries d where document_id = doc.id and ${HELD}
     ) copies
-    where doc.company_id = ${companyId} and doc.published_at >= ${from} and doc.published_at < ${until}`);
+    where doc.company_id = ${companyId} and ${PUBLISHED} and doc.published_at >= ${from} and doc.published_at < ${until}`);
