@@ -45,6 +45,7 @@ export const Holding = z.extend(
     supersededAt: z.nullable(Timestamp),
     /** Before or after that date. Either way its file is no longer given out. */
     withdrawnAt: z.nullable(Timestamp),
+    withdrawalReason: z.nullable(z.string()),
   },
 );
 /** @typedef {z.infer<typeof Holding>} Holding */

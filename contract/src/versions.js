@@ -49,7 +49,13 @@ export const FileCheck = z.object({
   status: z.enum(['current', 'superseded', 'withdrawn', 'unknown']),
   /** Left out when unknown. */
   match: z.optional(
-    z.object({ documentId: Id, title: z.string(), version: z.number(), currentVersion: z.number() }),
+    z.object({
+      documentId: Id,
+      title: z.string(),
+      version: z.number(),
+      currentVersion: z.number(),
+      withdrawalReason: z.nullable(z.string()),
+    }),
   ),
 });
 /** @typedef {z.infer<typeof FileCheck>} FileCheck */

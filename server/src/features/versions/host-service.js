@@ -3,12 +3,13 @@ import { Refusal } from '@shared-compliance/contract/errors';
 import { audit } from '../../db/audit.js';
 import { queueHolders } from '../documents/delivery-queries.js';
 import { insertVersion } from '../documents/host-queries.js';
-import { changeDocument, requirePublished, withStoredPdf } from '../documents/host-service.js';
+import { changeDocument, hostedFile, requirePublished, withStoredPdf } from '../documents/host-service.js';
 import * as queries from './host-queries.js';
 
 /**
  * @import { Correction } from '@shared-compliance/contract/host/versions'
  * @import { Context } from '../../context.js'
+ * @import { Tx } from '../../db/database.js'
  * @import { Upload } from '../../http/upload.js'
  * @import { Transact } from '../documents/delivery-service.js'
  */
@@ -41,3 +42,14 @@ export const correct = (ctx, transact, { id, companyId }, { reason, clear, repla
       await audit(tx, companyId, 'document.corrected', id, { version });
     }),
   );
+
+/** @param {Tx} tx @param {string} id */
+export async function versionsOf(tx, id) {
+  await hostedFile(tx, id);
+  return { items: await queries.selectVersions(tx, id) };
+}
+
+/** @param {Tx} tx @param {string} id @param {import('../../db/paging.js').Paging} paging */
+export async function acknowledgementsOf(tx, id, paging) {
+  return queries.selectAcknowledgements(tx, await hostedFile(tx, id), paging);
+}

@@ -1,4 +1,5 @@
+import { remindOfExpiry } from './jobs.js';
 import { versionRoutes } from './routes.js';
 
 /** @type {import('../../context.js').Feature} */
-export default { routes: versionRoutes };
+export default { routes: versionRoutes, jobs: [remindOfExpiry] };

@@ -1,0 +1,4 @@
+import { citationRoutes } from './routes.js';
+
+/** @type {import('../../context.js').Feature} */
+export default { routes: citationRoutes };

@@ -1,0 +1,5 @@
+import { cancelAllOf } from './service.js';
+import { requestRoutes } from './routes.js';
+
+/** @type {import('../../context.js').Feature} */
+export default { routes: requestRoutes, onRevoke: cancelAllOf };
