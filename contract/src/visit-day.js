@@ -1,0 +1,48 @@
+import moment from 'moment-timezone';
+
+/**
+ * When a visit happens. Every rule takes the time as an argument: the server passes its own clock, and the
+ * app its estimate of the server's.
+ *
+ * @typedef {{ visitDate: string, timeZone: string }} Day
+ * @typedef {'scheduled' | 'cancelled' | 'completed'} VisitStatus
+ */
+
+const MINUTE_MS = 60_000;
+
+/** The moment of a wall-clock time at the site, in ms. @param {Day} day @param {string} time HH:mm */
+export const siteTime = ({ visitDate, timeZone }, time) =>
+  moment.tz(`${visitDate}T${time}`, timeZone).valueOf();
+
+/** @param {string} date YYYY-MM-DD @param {number} days */
+export const addDays = (date, days) => moment.utc(date).add(days, 'days').locale('en').format('YYYY-MM-DD');
+
+/** @param {Day} day */
+export const dayOpensAt = (day) => siteTime(day, '00:00');
+
+/**
+ * 23:59 at the site. It is counted back from the next day, because on the night that the clocks change some
+ * zones have no 23:59 and others have two.
+ * @param {Day} day
+ */
+export const dayEndsAt = ({ visitDate, timeZone }) =>
+  dayOpensAt({ visitDate: addDays(visitDate, 1), timeZone }) - MINUTE_MS;
+
+/** @param {Day} day @param {number} now @returns {'before' | 'today' | 'over'} */
+export function dayPhase(day, now) {
+  if (now >= dayEndsAt(day)) return 'over';
+  return now < dayOpensAt(day) ? 'before' : 'today';
+}
+
+/**
+ * A visit is completed from the end of its day, whether or not that has been stored yet.
+ * @param {Day & { status: VisitStatus }} visit @param {number} now @returns {VisitStatus}
+ */
+export const visitStatus = (visit, now) =>
+  visit.status === 'scheduled' && now >= dayEndsAt(visit) ? 'completed' : visit.status;
+
+/** How many minutes a zone is ahead of UTC at a moment. @param {string} timeZone @param {number} at */
+export const utcOffsetMinutes = (timeZone, at) => moment.tz(at, timeZone).utcOffset();
+
+/** What the site's clocks show at a moment, as HH:mm. @param {string} timeZone @param {string | number} at */
+export const clockTimeIn = (timeZone, at) => moment.tz(at, timeZone).locale('en').format('HH:mm');
