@@ -34,9 +34,8 @@ const KB = 1024;
 export function useFormat() {
   const intl = useIntl();
   return useMemo(() => {
-    /** @param {Intl.DateTimeFormatOptions} options */
-    const instant = (options) => (/** @type {string | number} */ value, /** @type {string=} */ timeZone) =>
-      intl.formatDate(value, { ...options, timeZone });
+    /** @type {(options: Intl.DateTimeFormatOptions) => (value: string | number, timeZone?: string) => string} */
+    const instant = (options) => (value, timeZone) => intl.formatDate(value, { ...options, timeZone });
     return {
       date: instant(DAY),
       time: instant(CLOCK),

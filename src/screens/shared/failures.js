@@ -17,7 +17,8 @@ export function useOutcomeToast() {
   const t = useT();
   const toast = useToast();
   return useCallback(
-    (/** @type {import('../../store/types').Outcome<unknown>} */ outcome, /** @type {string=} */ done) => {
+    /** @type {(outcome: import('../../store/types').Outcome<unknown>, done?: string) => void} */
+    (outcome, done) => {
       if (outcome.ok && done) toast(done);
       if (!outcome.ok && outcome.code !== 'dropped') toast(t(reasonFor(outcome.code)), 'danger');
     },

@@ -16,7 +16,8 @@ export function useGo() {
   const navigation = useAppNavigation();
   const features = useContext(FeaturesContext);
   return useCallback(
-    (/** @type {string} */ name, /** @type {Params=} */ params) =>
+    /** @type {(name: string, params?: Params) => void} */
+    (name, params) =>
       features.some(({ tab }) => tab?.name === name)
         ? navigation.navigate('Tabs', { screen: name, params }, { pop: true })
         : navigation.navigate(name, params),

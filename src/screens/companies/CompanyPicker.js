@@ -1,0 +1,78 @@
+import { StyleSheet } from 'react-native';
+import { Badge, Badges, CompanyLogo, EmptyState, Row, Screen, Sheet, space, useT } from '../../components';
+import { selectCompaniesStatus, selectMemberships } from '../../store/companies/selectors';
+import { companyChosen } from '../../store/companies/slice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppNavigation, useRefresh } from '../shared';
+import { StatusBanners } from '../shared/StatusBanners';
+import { SignOutButton } from './SignOutButton';
+import { Start } from './Start';
+
+const COUNTS = /** @type {const} */ ([
+  { field: 'unreadDocuments', tone: 'accent', icon: 'file-text' },
+  { field: 'unreadMessages', tone: 'accent', icon: 'message-square' },
+  { field: 'expiringDocuments', tone: 'warning', icon: 'clock' },
+  { field: 'expiredDocuments', tone: 'danger', icon: 'alert-circle' },
+]);
+
+/** @param {{ membership: import('@shared-compliance/contract/companies').GuestMembership }} props */
+function CompanyRow({ membership }) {
+  const t = useT();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { company, companyId } = membership;
+  const counts = COUNTS.filter(({ field }) => membership[field] > 0);
+  return (
+    <Row
+      title={company.name}
+      detail={counts.length === 0 ? t('companies.nothingNew') : undefined}
+      leading={<CompanyLogo name={company.name} uri={company.logoUrl} />}
+      onPress={() => {
+        dispatch(companyChosen(companyId));
+        navigation.navigate('Company', { companyId });
+      }}
+    >
+      {counts.length > 0 && (
+        <Badges style={styles.counts}>
+          {counts.map(({ field, ...look }) => (
+            <Badge
+              key={field}
+              label={t(`companies.count.${field}`, { count: membership[field] })}
+              {...look}
+            />
+          ))}
+        </Badges>
+      )}
+    </Row>
+  );
+}
+
+export function CompanyPicker() {
+  const t = useT();
+  const memberships = useAppSelector(selectMemberships);
+  const status = useAppSelector(selectCompaniesStatus);
+  const { control, button } = useRefresh();
+  if (status !== 'ready') return <Start />;
+  return (
+    <Screen
+      overline={t('common.appName')}
+      title={t('companies.title')}
+      actions={button}
+      banner={<StatusBanners />}
+      refreshControl={control}
+    >
+      {memberships.length === 0 ? (
+        <EmptyState icon="mail" title={t('companies.none')} message={t('companies.noneHelp')} />
+      ) : (
+        <Sheet title={t('companies.choose')} note={t('companies.separate')}>
+          {memberships.map((membership) => (
+            <CompanyRow key={membership.id} membership={membership} />
+          ))}
+        </Sheet>
+      )}
+      <SignOutButton />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ counts: { marginTop: space.xs } });

@@ -1,0 +1,75 @@
+import { useCallback } from 'react';
+import { View } from 'react-native';
+import { EmptyState, makeStyles, useT } from '../../components';
+import {
+  CompanyScreen,
+  useAppNavigation,
+  useMembership,
+  useParams,
+  useRefresh,
+  useSlot,
+  useWide,
+} from '../shared';
+import { DocumentList } from './DocumentList';
+import { DocumentPane } from './DocumentViewer';
+
+export function DocumentsTab() {
+  const t = useT();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { companyId, company } = useMembership();
+  const isWide = useWide();
+  const { open } = useParams();
+  const refresh = useRefresh();
+  const actions = useSlot('documentsActions');
+
+  const onOpen = useCallback(
+    (/** @type {string} */ documentId) =>
+      isWide ? navigation.setParams({ open: documentId }) : navigation.navigate('Document', { documentId }),
+    [navigation, isWide],
+  );
+
+  return (
+    <CompanyScreen
+      scroll={false}
+      title={t('documents.title')}
+      actions={
+        <>
+          {actions({})}
+          {refresh.button}
+        </>
+      }
+    >
+      <View style={styles.panes}>
+        <View style={isWide ? styles.list : styles.fill}>
+          <DocumentList
+            companyId={companyId}
+            timeZone={company.timeZone}
+            selectedId={isWide ? open : undefined}
+            refresh={refresh}
+            onOpen={onOpen}
+          />
+        </View>
+        {isWide && (
+          <View style={styles.fill}>
+            {open ? (
+              <DocumentPane
+                key={open}
+                documentId={open}
+                onClose={() => navigation.setParams({ open: undefined })}
+              />
+            ) : (
+              <EmptyState icon="file-text" tone="neutral" title={t('documents.noneOpen')} />
+            )}
+          </View>
+        )}
+      </View>
+    </CompanyScreen>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  list: { width: '42%', maxWidth: 500, borderRightWidth: 1, borderColor: colors.rule },
+}));

@@ -1,0 +1,127 @@
+import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { View } from 'react-native';
+import { Icon, makeStyles, space, Text, Touchable, useT, useTheme } from '../../components';
+import { useAppSelector } from '../../store/hooks';
+import { useWide } from '../shared/useWide';
+import { TABS } from './features';
+
+/** Four labels share a phone's width, so they grow less than other text. iOS magnifies them on a long press. */
+const LABEL_MAX_SCALE = 1.3;
+const BADGE_MAX = 99;
+
+/** @param {{ tab: import('./feature').Tab, selected: boolean, rail: boolean, onPress: () => void }} props */
+function TabButton({ tab, selected, rail, onPress }) {
+  const t = useT();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const unread = useAppSelector((state) => tab.selectBadge?.(state) ?? 0);
+  const name = t(tab.title);
+  const inks = /** @type {const} */ ({ rail: ['onSpineMuted', 'onSpine'], bar: ['muted', 'accent'] });
+  const ink = inks[rail ? 'rail' : 'bar'][Number(selected)];
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={selected}
+      aria-label={unread > 0 ? t('common.tabUnread', { name, count: unread }) : name}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={name}
+      onPress={onPress}
+      pressedColor={rail ? colors.spinePressed : undefined}
+      style={[styles.tab, rail ? styles.railTab : styles.barTab, rail && selected && styles.railSelected]}
+    >
+      {selected && <View style={rail ? styles.railMark : styles.barMark} />}
+      <View>
+        <Icon name={tab.icon} size={22} color={ink} />
+        {unread > 0 && (
+          <View style={[styles.badge, rail && styles.railBadge]}>
+            <Text
+              variant="caption"
+              weight="bold"
+              color={rail ? 'spine' : 'onAccent'}
+              allowFontScaling={false}
+            >
+              {unread > BADGE_MAX ? `${BADGE_MAX}+` : unread}
+            </Text>
+          </View>
+        )}
+      </View>
+      <Text
+        variant="caption"
+        weight={selected ? 'bold' : 'semibold'}
+        color={ink}
+        numberOfLines={1}
+        maxFontSizeMultiplier={LABEL_MAX_SCALE}
+      >
+        {name}
+      </Text>
+    </Touchable>
+  );
+}
+
+/**
+ * A bar along the bottom of a phone, and a rail down the side of a wide window.
+ * @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props
+ */
+export function TabBar({ state, navigation, insets }) {
+  const styles = useStyles();
+  const rail = useWide();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  return (
+    <View
+      role="tablist"
+      onLayout={({ nativeEvent }) => reportHeight?.(rail ? 0 : nativeEvent.layout.height)}
+      style={
+        rail
+          ? [styles.rail, { paddingTop: insets.top, paddingLeft: insets.left }]
+          : [
+              styles.bar,
+              { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+            ]
+      }
+    >
+      {state.routes.map((route, index) => (
+        <TabButton
+          key={route.key}
+          tab={TABS[index]}
+          rail={rail}
+          selected={index === state.index}
+          onPress={() => {
+            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+            if (index !== state.index) navigation.navigate(route.name, route.params);
+          }}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  bar: { flexDirection: 'row', backgroundColor: colors.sheet, borderTopWidth: 1, borderColor: colors.rule },
+  rail: { backgroundColor: colors.spine, borderRightWidth: 1, borderColor: colors.spinePressed },
+  tab: { alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  barTab: { flex: 1, minHeight: 56, paddingVertical: 6 },
+  railTab: { minWidth: 96, minHeight: 68, padding: space.sm },
+  railSelected: { backgroundColor: colors.spinePressed },
+  barMark: {
+    position: 'absolute',
+    top: -1,
+    left: space.lg,
+    right: space.lg,
+    height: 3,
+    backgroundColor: colors.accent,
+  },
+  railMark: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4, backgroundColor: colors.onSpine },
+  badge: {
+    position: 'absolute',
+    top: -4,
+    left: 15,
+    minWidth: 18,
+    alignItems: 'center',
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    borderRadius: 9,
+    backgroundColor: colors.accent,
+  },
+  railBadge: { backgroundColor: colors.onSpine },
+}));
