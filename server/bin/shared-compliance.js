@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import { addCompanyCommands } from '../src/cli/companies.js';
+import { addOperationsCommands } from '../src/cli/operations.js';
 import { addStartCommand } from '../src/cli/start.js';
 import { OperatorError } from '../src/operator-error.js';
 import { VERSION } from '../src/version.js';
@@ -8,6 +9,7 @@ import { VERSION } from '../src/version.js';
 program.name('shared-compliance').version(VERSION).showHelpAfterError();
 addStartCommand(program);
 addCompanyCommands(program);
+addOperationsCommands(program);
 
 try {
   await program.parseAsync();

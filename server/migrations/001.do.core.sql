@@ -290,8 +290,9 @@ create table deliveries (
   foreign key (company_id, membership_id) references memberships (company_id, id),
   foreign key (document_id, version, company_id) references document_versions
 );
+-- Its condition is not on `state`, or the planner might scan all of it for one document's recipients.
 create index deliveries_newest on deliveries (membership_id, published_at desc, document_id desc)
-  where state = 'current';
+  where item is not null;
 create index deliveries_changed on deliveries (membership_id, seq);
 call protect('deliveries', 'select, insert, update');
 call allow_hosts('deliveries');
@@ -378,7 +379,7 @@ begin
       select item, read_at, published_at, document_id,
         row_number() over (order by published_at desc, document_id desc rows unbounded preceding) as n
       from deliveries
-      where membership_id = mine and state = 'current'
+      where membership_id = mine and item is not null
         and (published_at, document_id) < (case when reset then 'infinity' else p_before_at end, p_before_id)
       order by published_at desc, document_id desc limit p_limit + 1
     ) page;

@@ -19,10 +19,11 @@ import { readdirSync } from 'node:fs';
  * @property {import('./db/database.js').Database} db
  * @property {import('./adapters/jobs.js').Jobs} jobs
  * @property {import('./adapters/live.js').Live} live
- * @property {import('./adapters/local-storage.js').Storage} storage
+ * @property {import('./adapters/storage.js').Storage} storage
  * @property {import('./adapters/mailer.js').Mailer} mailer
  * @property {import('./adapters/pdf-inspector.js').PdfInspector} pdfs
- * @property {typeof import('./adapters/rate-limits.js').createLimiter} createLimiter
+ * @property {ReturnType<typeof import('./adapters/rate-limits.js').limiterFactory>} createLimiter
+ * @property {import('./adapters/metrics.js').Metrics} metrics
  * @property {Feature[]} features
  */
 

@@ -19,9 +19,10 @@ function bugsnagClient({ bugsnag }) {
  * An error's message can quote an address, a token or a guest's text, so the log and Bugsnag get only
  * what the shared allow-list lets through.
  * @param {Config} config
+ * @param {import('./adapters/metrics.js').Metrics} metrics
  * @param {import('pino').DestinationStream} [destination]
  */
-export function createLogging(config, destination) {
+export function createLogging(config, metrics, destination) {
   const log = pino({ level: config.logLevel, base: undefined }, destination);
   const reporter = reporterFor(bugsnagClient(config));
   return {
@@ -29,6 +30,7 @@ export function createLogging(config, destination) {
     /** @param {unknown} error @param {string} where */
     report(error, where) {
       log.error({ where, error: describeError(error) });
+      metrics.errors.inc({ where });
       reporter.report(error);
     },
   };

@@ -1,21 +1,23 @@
-import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
 import { openJobs } from './adapters/jobs.js';
-import { createLive } from './adapters/live.js';
-import { createLocalStorage } from './adapters/local-storage.js';
+import { openLive } from './adapters/live.js';
+
 import { createMailer } from './adapters/mailer.js';
+import { createMetrics } from './adapters/metrics.js';
 import { createPdfInspector } from './adapters/pdf-inspector.js';
-import { createLimiter } from './adapters/rate-limits.js';
+import { limiterFactory } from './adapters/rate-limits.js';
+import { openStorage } from './adapters/storage.js';
 import { assertSafeToServe, localUrl } from './config.js';
 import { loadFeatures } from './context.js';
 import { openConnections } from './db/connections.js';
 import { createDatabase } from './db/database.js';
 import { migrate } from './db/migrate.js';
+import { assertRequestsAreConfined } from './db/request-role.js';
 import { buildApp } from './http/app.js';
 import { serveSockets } from './http/sockets.js';
-import { prepareUploads } from './http/upload.js';
+
 import { createLogging } from './logging.js';
 import { ensureOperatorToken } from './operator-token.js';
+import { prepareDataFolder } from './scratch.js';
 
 /**
  * @import { Config } from './config.js'
@@ -32,8 +34,9 @@ export async function startServer(
   { clock = { now: () => new Date() }, print = console.log, logTo } = {},
 ) {
   assertSafeToServe(config);
-  mkdirSync(config.dataDir, { recursive: true, mode: 0o700 });
-  const { log, report } = createLogging(config, logTo);
+  await prepareDataFolder(config);
+  const metrics = createMetrics();
+  const { log, report } = createLogging(config, metrics, logTo);
 
   /** Run last to first, when stopping or when a later step fails. @type {(() => unknown)[]} */
   const closers = [];
@@ -45,7 +48,11 @@ export async function startServer(
     const connections = await openConnections(config, (error) => report(error, 'database'));
     closers.push(connections.close);
     await migrate(connections);
-    await prepareUploads(config);
+    await assertRequestsAreConfined(connections);
+    const storage = await openStorage(config);
+    closers.push(() => storage.close?.());
+    const live = await openLive(config, (error) => report(error, 'live'));
+    closers.push(live.close);
 
     /** @type {Context} */
     const ctx = {
@@ -57,11 +64,12 @@ export async function startServer(
       operatorToken: ensureOperatorToken(config),
       db: createDatabase(connections, clock),
       features: await loadFeatures(),
-      live: createLive(),
-      storage: createLocalStorage(join(config.dataDir, 'files')),
+      live,
+      storage,
+      metrics,
       mailer: createMailer(config),
       pdfs: createPdfInspector(),
-      createLimiter,
+      createLimiter: limiterFactory(config, connections),
       jobs: await openJobs(connections, report),
     };
     closers.push(ctx.mailer.close, ctx.pdfs.close, ctx.jobs.stop);

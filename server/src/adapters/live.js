@@ -1,6 +1,7 @@
 import { CHANGED, MEMBERSHIP_REVOKED } from '@shared-compliance/contract/live';
 import { Server } from 'socket.io';
 import { hashToken } from '../secrets.js';
+import { joinCluster } from './live-cluster.js';
 
 /**
  * @import { Topic } from '@shared-compliance/contract/live'
@@ -8,6 +9,7 @@ import { hashToken } from '../secrets.js';
  * @import { Tx } from '../db/database.js'
  */
 
+const INVITED = 'invited';
 const MAX_EVENT_BYTES = 64 * 1024;
 
 export const rooms = {
@@ -21,12 +23,30 @@ export const rooms = {
   person: (scope, email) => `${scope}:${hashToken(email).toString('base64url')}`,
 };
 
-/** Tells connected clients what changed. Everything is sent only once its transaction has committed. */
-export function createLive() {
+/**
+ * Tells connected clients what changed. Everything is sent only once its transaction has committed.
+ * @param {import('../config.js').Config} config
+ * @param {(error: unknown) => void} report
+ */
+export async function openLive({ databaseUrl }, report) {
   const io = new Server({ serveClient: false, maxHttpBufferSize: MAX_EVENT_BYTES });
+
+  const leaveCluster = databaseUrl ? await joinCluster(io, databaseUrl, report) : undefined;
+
+  /** Each server does this for its own sockets, so a whole import's batch is one event between servers.
+   * @param {string} companyId @param {Scope} role @param {string[][]} people Each person's room and membership. */
+  function admit(companyId, role, people) {
+    for (const [person, id] of people) {
+      const sockets = io.local.in(person);
+      sockets.socketsJoin([rooms.membership(id), ...(role === 'host' ? [rooms.hosts(companyId)] : [])]);
+      sockets.emit(CHANGED, { companyId, topic: 'company' });
+    }
+  }
+  io.on(INVITED, admit);
 
   return {
     io,
+    close: async () => leaveCluster?.(),
 
     /**
      * Asks the company's hosts, and the guests named, to sync.
@@ -48,30 +68,30 @@ export function createLive() {
      * @param {{ id: string, invitedEmail: string }[]} memberships
      */
     invited(tx, companyId, role, memberships) {
+      const people = memberships.map(({ id, invitedEmail }) => [rooms.person(role, invitedEmail), id]);
       tx.afterCommit(() => {
-        for (const { id, invitedEmail } of memberships) {
-          const sockets = io.in(rooms.person(role, invitedEmail));
-          sockets.socketsJoin([rooms.membership(id), ...(role === 'host' ? [rooms.hosts(companyId)] : [])]);
-          sockets.emit(CHANGED, { companyId, topic: 'company' });
-        }
+        admit(companyId, role, people);
+        if (leaveCluster) io.serverSideEmit(INVITED, companyId, role, people);
       });
     },
 
-    /** @param {Tx} tx @param {{ id: string, companyId: string }} membership */
-    revoked(tx, { id, companyId }) {
+    /** @param {Tx} tx @param {string} companyId @param {string[]} membershipIds */
+    revoked(tx, companyId, membershipIds) {
+      // With no room named, Socket.IO would address everyone.
+      if (membershipIds.length === 0) return;
       tx.afterCommit(() => {
-        io.to(rooms.membership(id)).emit(MEMBERSHIP_REVOKED, { companyId });
-        io.in(rooms.membership(id)).disconnectSockets();
+        const sockets = io.in(membershipIds.map(rooms.membership));
+        sockets.emit(MEMBERSHIP_REVOKED, { companyId });
+        sockets.disconnectSockets();
       });
     },
 
     /** @param {Tx} tx @param {string[]} sessionIds */
     sessionsEnded(tx, sessionIds) {
-      // With no room named, Socket.IO would disconnect everyone.
       if (sessionIds.length > 0)
         tx.afterCommit(() => io.in(sessionIds.map(rooms.session)).disconnectSockets());
     },
   };
 }
 
-/** @typedef {ReturnType<typeof createLive>} Live */
+/** @typedef {Awaited<ReturnType<typeof openLive>>} Live */

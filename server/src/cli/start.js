@@ -1,5 +1,6 @@
+import cluster from 'node:cluster';
 import closeWithGrace from 'close-with-grace';
-import { readConfig } from '../config.js';
+import { assertSafeToServe, readConfig } from '../config.js';
 import { OperatorError } from '../operator-error.js';
 
 const SHUTDOWN_LIMIT_MS = 20_000;
@@ -7,7 +8,13 @@ const SHUTDOWN_LIMIT_MS = 20_000;
 /** @param {{ demo?: boolean }} options */
 async function start({ demo }) {
   const config = readConfig(process.env, { demo });
-  console.log(`Opening the ${config.databaseUrl ? 'PostgreSQL' : 'embedded'} database…`);
+  if (config.workers > 1 && cluster.isPrimary) {
+    assertSafeToServe(config);
+    return (await import('./workers.js')).superviseWorkers(config.workers);
+  }
+  // Of several workers, the first speaks for all.
+  const speaks = (cluster.worker?.id ?? 1) === 1;
+  if (speaks) console.log(`Opening the ${config.databaseUrl ? 'PostgreSQL' : 'embedded'} database…`);
   const { startServer } = await import('../server.js');
   const { url, ctx, close } = await startServer(config).catch((error) => {
     if (error.code !== 'EADDRINUSE') throw error;
@@ -18,6 +25,7 @@ async function start({ demo }) {
     await close();
   });
 
+  if (!speaks) return;
   const links = demo ? await (await import('../demo/seed.js')).seedDemo(ctx) : [];
   const lines = [
     `Shared Compliance is listening on ${url}`,

@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import pg from 'pg';
+import { OperatorError } from '../operator-error.js';
 
 /** @import { Config } from '../config.js' */
 /** @typedef {'request' | 'owner'} Role */
@@ -20,6 +21,9 @@ async function openPools({ databaseUrl, dataDir }) {
   if (databaseUrl) {
     const settings = { connectionString: databaseUrl, types, connectionTimeoutMillis: 5000, keepAlive: true };
     const request = new pg.Pool({ ...settings, max: 10, statement_timeout: 30_000 });
+    await request.query('select').catch((error) => {
+      throw new OperatorError(`DATABASE_URL cannot be opened: ${error.message || error.code}`);
+    });
     return { request, owner: new pg.Pool({ ...settings, max: 5 }), closeEngine: undefined };
   }
   const { openEmbedded } = await import('./embedded.js');

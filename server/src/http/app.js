@@ -36,7 +36,11 @@ export async function buildApp(ctx) {
     return reply.code(status).type('application/json; charset=utf-8').send(body);
   }
 
-  const app = Fastify({ bodyLimit: JSON_BODY_MAX_BYTES, frameworkErrors: fail });
+  const app = Fastify({
+    bodyLimit: JSON_BODY_MAX_BYTES,
+    frameworkErrors: fail,
+    trustProxy: ctx.config.trustProxy,
+  });
   /** Every method and path, for the test that none escapes the contract. @type {string[]} */
   const served = [];
   app.addHook('onRoute', ({ method, url }) => void served.push(`${method} ${url}`));
@@ -70,12 +74,13 @@ export async function buildApp(ctx) {
   });
   app.addHook('onResponse', (request, reply, done) => {
     // The route's pattern, not its URL: paths and query strings can hold tokens and search text.
-    ctx.log.info({
+    const labels = {
       method: request.method,
-      route: request.routeOptions.url,
+      route: request.routeOptions.url ?? '',
       status: reply.statusCode,
-      ms: Math.round(reply.elapsedTime),
-    });
+    };
+    ctx.metrics.requests.observe(labels, reply.elapsedTime / 1000);
+    ctx.log.info({ ...labels, ms: Math.round(reply.elapsedTime) });
     done();
   });
 

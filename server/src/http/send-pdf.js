@@ -5,7 +5,7 @@ import sanitize from 'sanitize-filename';
 
 /**
  * @import { FastifyReply, FastifyRequest } from 'fastify'
- * @import { Storage } from '../adapters/local-storage.js'
+ * @import { Storage } from '../adapters/storage.js'
  * @typedef {{ title: string, fileKey: string, fileSizeBytes: number, sha256: string }} StoredPdf
  */
 

@@ -12,6 +12,8 @@ import { describeFailure } from './failures.js';
  * @import { Caller, Credential } from '../db/database.js'
  */
 
+const HOST_RECHECK_MS = 60_000;
+
 /**
  * Browsers send cookies with any site's WebSocket, so the console's counts only from its own origin.
  * @param {FastifyInstance} app
@@ -61,16 +63,27 @@ export function serveSockets(app, ctx) {
     }
   });
 
-  io.on('connection', async (socket) => {
+  io.on('connection', (socket) => {
     /** @type {{ credential: Credential, caller: Caller, own: string[] }} */
     const { credential, caller, own } = socket.data;
     socket.join(own);
+    ctx.metrics.sockets.inc();
+    socket.on('disconnect', () => ctx.metrics.sockets.dec());
     for (const feature of ctx.features) feature.socket?.(socket, { credential, caller }, ctx);
 
+    async function recheck() {
+      const now = await identify(ctx, credential).catch(() => undefined);
+      const entitled = new Set([socket.id, ...(now?.own ?? [])]);
+      if (!socket.connected) return;
+      if (now && [...socket.rooms].every((room) => entitled.has(room))) socket.join(now.own);
+      else socket.conn.close();
+    }
     // A revocation between admitting the socket and joining its rooms would have missed it.
-    const now = await identify(ctx, credential).catch(() => undefined);
-    if (now && own.every((room) => now.own.includes(room))) socket.join(socket.connected ? now.own : []);
-    else socket.conn.close();
+    void recheck();
+    // Hosts hear every thread, so theirs end even if the server that revoked them died before saying so.
+    if (caller.scope !== 'host') return;
+    const timer = setInterval(recheck, HOST_RECHECK_MS);
+    socket.on('disconnect', () => clearInterval(timer));
   });
 
   // Closing the transport, unlike a server-side disconnect, lets clients reconnect by themselves.

@@ -1,10 +1,11 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, readdir, rm, stat } from 'node:fs/promises';
-import { join } from 'node:path';
+import { rm } from 'node:fs/promises';
+
 import { pipeline } from 'node:stream/promises';
 import { Refusal } from '@shared-compliance/contract/errors';
 import { JSON_BODY_MAX_BYTES } from '@shared-compliance/contract/limits';
+import { scratchPath } from '../scratch.js';
 import { parseInput } from './parse.js';
 
 /**
@@ -13,11 +14,6 @@ import { parseInput } from './parse.js';
  * @import { Config } from '../config.js'
  * @typedef {{ path: string, name: string, sizeBytes: number, sha256: string }} Upload
  */
-
-const ABANDONED_AFTER_MS = 24 * 3600 * 1000;
-
-/** @param {Config} config */
-const folderOf = (config) => join(config.dataDir, 'uploads');
 
 /** @param {number} maxBytes */
 const tooLarge = (maxBytes) =>
@@ -85,22 +81,11 @@ export async function withUpload(config, request, { form, maxBytes }, use) {
   if (!request.isMultipart())
     throw new Refusal('unsupported_media_type', 'Send this call as multipart/form-data.');
   if (Number(request.headers['content-length']) > maxBytes + JSON_BODY_MAX_BYTES) throw tooLarge(maxBytes);
-  const path = join(folderOf(config), randomUUID());
+  const path = scratchPath(config);
   try {
     const { fields, file } = await readParts(request, path, maxBytes);
     return await use(parseInput(form, fields, 'body'), file);
   } finally {
     await rm(path, { force: true });
-  }
-}
-
-/** Makes the folder, and clears what a killed server left. Newer files may be another process's. @param {Config} config */
-export async function prepareUploads(config) {
-  const folder = folderOf(config);
-  await mkdir(folder, { recursive: true });
-  for (const name of await readdir(folder)) {
-    const found = await stat(join(folder, name)).catch(() => undefined);
-    if (found && Date.now() - found.mtimeMs > ABANDONED_AFTER_MS)
-      await rm(join(folder, name), { force: true });
   }
 }

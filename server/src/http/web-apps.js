@@ -19,7 +19,7 @@ const POLICIES = {
   app: (_nonce, reports) =>
     `${COMMON_POLICY}; script-src 'self' 'wasm-unsafe-eval'; style-src 'self' 'unsafe-inline'; font-src 'self' data:; connect-src 'self' blob: data: ${reports}; worker-src 'self' blob:`,
   console: (nonce, reports) =>
-    `${COMMON_POLICY}; style-src 'self' 'nonce-${nonce}'; connect-src 'self' ${reports}`,
+    `${COMMON_POLICY}; style-src 'self' 'nonce-${nonce}'; frame-src 'self' blob:; connect-src 'self' ${reports}`,
 };
 
 /** Bundlers put a content hash in these names. */

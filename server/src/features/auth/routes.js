@@ -17,7 +17,7 @@ import { chooseLanguage, currentUser, endSession, queueSignInMail, signIn } from
  */
 
 // Wide enough for a whole office behind one address.
-const PER_IP = { points: 600, seconds: 60 };
+const PER_IP = { points: 600, seconds: 60, shared: true };
 
 /** @param {Context} ctx @param {FastifyReply} reply @param {string} token A host session's. */
 export function setConsoleCookie({ config }, reply, token) {

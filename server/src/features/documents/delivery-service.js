@@ -1,3 +1,4 @@
+import { BATCH_SIZE } from '../../db/batches.js';
 import { addNotices } from '../notices/queries.js';
 import * as queries from './delivery-queries.js';
 import { factsOf } from './facts.js';
@@ -9,9 +10,6 @@ import { lockDocument } from './host-queries.js';
  * @import { DocumentRow } from './facts.js'
  * @typedef {<T>(work: (tx: Tx) => Promise<T>) => Promise<T>} Transact
  */
-
-// Short enough that guests are served between batches, on the embedded database too.
-const BATCH_SIZE = 200;
 
 /**
  * Brings one batch of pending deliveries up to the document's present state.

@@ -55,7 +55,7 @@ export async function revoke(ctx, tx, id) {
   await queries.markRevoked(tx, id);
   for (const feature of ctx.features) await feature.onRevoke?.(ctx, tx, membership);
   await audit(tx, companyId, `${role}.revoked`, id);
-  ctx.live.revoked(tx, membership);
+  ctx.live.revoked(tx, companyId, [id]);
   ctx.live.changed(tx, companyId, role === 'guest' ? 'customers' : 'company');
   return { ...membership, status: /** @type {const} */ ('revoked') };
 }

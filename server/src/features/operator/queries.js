@@ -11,12 +11,14 @@ export const insertCompany = (tx, name, timeZone) =>
     sql`insert into companies (name, time_zone, created_at) values (${name}, ${timeZone}, ${tx.now}) returning *`,
   );
 
+/** @param {Tx} tx @param {string} id @returns {Promise<Company | undefined>} */
+export const findCompany = (tx, id) => tx.row(sql`select * from companies where id = ${id}`);
+
 /** @param {Tx} tx @returns {Promise<Company[]>} */
 export const allCompanies = (tx) => tx.rows(sql`select * from companies order by created_at, id`);
 
-/** @param {Tx} tx @param {string} companyId @param {Buffer} tokenHash @returns {Promise<{ id: string } | undefined>} */
+/** @param {Tx} tx @param {string} companyId @param {Buffer} tokenHash  */
 export const insertOperatorSession = (tx, companyId, tokenHash) =>
   tx.row(sql`
     insert into sessions (token_hash, scope, company_id, label, created_at, expires_at)
-    select ${tokenHash}, 'host', id, 'Operator', ${tx.now}, ${tx.now}::timestamptz + interval '1 hour'
-    from companies where id = ${companyId} returning id`);
+    values (${tokenHash}, 'host', ${companyId}, 'Operator', ${tx.now}, ${tx.now}::timestamptz + interval '1 hour')`);

@@ -3,7 +3,7 @@ import { audit } from '../../db/audit.js';
 import { hashToken, newToken } from '../../secrets.js';
 import { findLiveMembership } from '../memberships/queries.js';
 import { inviteOne } from '../memberships/service.js';
-import { insertCompany, insertOperatorSession } from './queries.js';
+import { findCompany, insertCompany, insertOperatorSession } from './queries.js';
 
 export { allCompanies } from './queries.js';
 
@@ -22,10 +22,18 @@ export async function foundCompany(ctx, tx, { name, timeZone, hostEmail, hostNam
 }
 
 /** @param {Tx} tx @param {string} companyId */
+export async function requireCompany(tx, companyId) {
+  const company = await findCompany(tx, companyId);
+  if (!company) throw new Refusal('company_not_found', 'There is no such company.');
+  return company;
+}
+
+/** @param {Tx} tx @param {string} companyId */
 export async function lendHostToken(tx, companyId) {
+  await requireCompany(tx, companyId);
   const token = newToken();
-  if (await insertOperatorSession(tx, companyId, hashToken(token))) return { token };
-  throw new Refusal('company_not_found', 'There is no such company.');
+  await insertOperatorSession(tx, companyId, hashToken(token));
+  return { token };
 }
 
 /** @param {Tx} tx @param {string} companyId @param {string[]} emails */

@@ -1,0 +1,117 @@
+import { createHash } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { basename, join } from 'node:path';
+import { json } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
+import yauzl from 'yauzl';
+import { openStorage } from '../adapters/storage.js';
+import { openConnections } from '../db/connections.js';
+import { migrate } from '../db/migrate.js';
+import { OperatorError } from '../operator-error.js';
+import { makeScratchFolder, prepareDataFolder } from '../scratch.js';
+import { DUMP_FORMAT, dumpTables, fileOf } from './dump.js';
+import { filesOf } from './lines.js';
+import { loadTables, prepareToLoad } from './load.js';
+
+/**
+ * @import { Config } from '../config.js'
+ * @import { Connections } from '../db/connections.js'
+ * @import { Manifest } from './dump.js'
+ */
+
+const FILE_KEY = /^[\w-]+\/[\w-]+$/;
+
+/** @param {string} path */
+async function openArchive(path) {
+  const zip = await yauzl.openPromise(path, { autoClose: false }).catch((error) => {
+    throw new OperatorError(`${path} is not a whole backup: ${error.message}`);
+  });
+  /** @type {Map<string, yauzl.Entry>} */
+  const entries = new Map();
+  for await (const entry of zip.eachEntry()) entries.set(entry.fileName, entry);
+
+  /** @param {string} name */
+  function read(name) {
+    const entry = entries.get(name);
+    if (!entry) throw new OperatorError(`${path} is not a whole backup: it lacks ${name}.`);
+    return zip.openReadStreamPromise(entry);
+  }
+  return { read, close: () => zip.close() };
+}
+
+/**
+ * @template T
+ * @param {Config} config
+ * @param {(connections: Connections, folder: string) => Promise<T>} work Given a scratch folder.
+ */
+async function withDatabase(config, work) {
+  await prepareDataFolder(config);
+  const connections = await openConnections(config, () => {});
+  const scratch = await makeScratchFolder(config);
+  try {
+    return await work(connections, scratch.path);
+  } finally {
+    await scratch.remove();
+    await connections.close();
+  }
+}
+
+/** @param {Config} config @param {Awaited<ReturnType<typeof openArchive>>} archive @param {string} folder */
+async function restoreFiles(config, archive, folder) {
+  const storage = await openStorage(config);
+  const path = join(folder, 'file');
+  let count = 0;
+  try {
+    for await (const { key, sha256 } of filesOf(folder)) {
+      const hash = createHash('sha256');
+      const source = await archive.read(`files/${key}.pdf`);
+      await pipeline(
+        source.on('data', (chunk) => hash.update(chunk)),
+        createWriteStream(path, { mode: 0o600 }),
+      );
+      if (hash.digest('hex') !== sha256 || !FILE_KEY.test(key))
+        throw new OperatorError(`The backup's copy of ${key} is damaged.`);
+      await storage.put(key, path);
+      count++;
+    }
+  } finally {
+    storage.close?.();
+  }
+  return count;
+}
+
+/**
+ * Restores into the empty database and the storage that the settings name. Files go first and the tables
+ * commit together, so an interrupted restore can be run again.
+ * @param {Config} config @param {string} path
+ */
+export async function restoreBackup(config, path) {
+  const archive = await openArchive(path);
+  try {
+    const manifest = /** @type {Manifest} */ (await json(await archive.read('manifest.json')));
+    if (manifest.kind !== 'backup') throw new OperatorError(`${path} is not a backup of a whole server.`);
+    if (manifest.format > DUMP_FORMAT) throw new OperatorError(`${path} was made by a newer release.`);
+    return await withDatabase(config, async (connections, folder) => {
+      await prepareToLoad(connections, manifest);
+      for (const name of manifest.tables.map((table) => basename(fileOf(table)))) {
+        await pipeline(await archive.read(`tables/${name}`), createWriteStream(join(folder, name)));
+      }
+      const files = await restoreFiles(config, archive, folder);
+      await loadTables(connections, folder, { rewound: true });
+      return { createdAt: manifest.createdAt, files };
+    });
+  } finally {
+    archive.close();
+  }
+}
+
+/** Copies the embedded database into an empty PostgreSQL one. Files stay where they are. @param {Config} config @param {string} databaseUrl */
+export const moveToPostgres = (config, databaseUrl) =>
+  withDatabase({ ...config, databaseUrl: undefined }, async (embedded, folder) => {
+    await migrate(embedded);
+    const manifest = await dumpTables(embedded, folder);
+    await withDatabase({ ...config, databaseUrl }, async (postgres) => {
+      await prepareToLoad(postgres, manifest);
+      await loadTables(postgres, folder, { rewound: false });
+    });
+  });
