@@ -1,0 +1,4 @@
+import { gateRoutes } from './routes.js';
+
+/** @type {import('../../context.js').Feature} */
+export default { routes: gateRoutes };
