@@ -8,7 +8,8 @@ import sql from 'sql-template-tag';
  */
 export const selectGuestMemberships = (tx) =>
   tx.rows(sql`
-    select m.*, o.name as organisation, held.*, 0 as unread_messages,
+    select m.*, o.name as organisation, held.*,
+      coalesce((select guest_unread from threads where membership_id = m.id), 0) as unread_messages,
       json_build_object('id', c.id, 'name', c.name, 'logoUrl', c.logo_url, 'timeZone', c.time_zone) as company
     from memberships m
     join companies c on c.id = m.company_id
