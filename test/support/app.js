@@ -26,9 +26,10 @@ function kill({ storage, files, sessionToken }) {
  * The real store and services on the pretend device, reaching `server.url` through a network that the test
  * can break. It stops when the test ends, and fails the test if it reported an error that is still in
  * `app.errors`. With `live: false` there is no socket, so nothing syncs unless the test causes it.
+ * With no server, every request fails.
  */
 export async function launchApp(server, { live = true } = {}) {
-  const network = await createNetwork(server.url);
+  const network = await createNetwork(server?.url);
   network.blockSockets = !live;
   process.env.EXPO_PUBLIC_API_URL = network.url;
 

@@ -12,7 +12,7 @@ import { connect } from 'node:net';
  *   network.requests                              'GET /companies', ...
  */
 export async function createNetwork(serverUrl) {
-  const { hostname: host, port } = new URL(serverUrl);
+  const { hostname: host, port } = serverUrl ? new URL(serverUrl) : {};
   const sockets = new Set();
   let rules = [];
   let isCut = false;
@@ -20,6 +20,7 @@ export async function createNetwork(serverUrl) {
   /** Resolves with the server's whole reply. */
   const forward = (incoming) =>
     new Promise((resolve, reject) => {
+      if (!serverUrl) throw new Error('There is no server');
       const { method, url: path, headers } = incoming;
       const outgoing = request({ host, port, method, path, headers, agent: false }, (reply) =>
         reply.toArray().then((parts) => {
@@ -50,7 +51,7 @@ export async function createNetwork(serverUrl) {
   });
 
   proxy.on('upgrade', (incoming, socket) => {
-    if (network.blockSockets) return socket.destroy();
+    if (network.blockSockets || !serverUrl) return socket.destroy();
     const upstream = connect(Number(port), host);
     const headers = Object.entries(incoming.headers).map(([name, value]) => `${name}: ${value}\r\n`);
     upstream.write(`GET ${incoming.url} HTTP/1.1\r\n${headers.join('')}\r\n`);

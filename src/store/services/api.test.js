@@ -15,7 +15,7 @@ const offline = { ok: false, code: 'offline' };
 let network, api;
 beforeEach(async () => {
   // Every request is answered by a rule, so there is no server behind it.
-  network = await createNetwork('http://127.0.0.1');
+  network = await createNetwork();
   api = createApi({ serverUrl: network.url });
 });
 afterEach(() => network.close());

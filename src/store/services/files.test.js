@@ -13,7 +13,7 @@ const path = [...folder, '1.pdf'];
 let network, files, excluded;
 beforeEach(async () => {
   // Every request is answered by a rule, so there is no server behind it.
-  network = await createNetwork('http://127.0.0.1');
+  network = await createNetwork();
   network.intercept(/./, () => reply);
   excluded = [];
   files = createFiles({ excludeFromBackups: async (uri) => excluded.push(uri) });

@@ -26,26 +26,28 @@ const holdersOfUnsent = (features, root) =>
  * Leaves no token, pass, file or row of any user, but for unsent work that waits for its author. It also runs on
  * every start without a session, which finishes a sign-out that a crash cut short.
  *
- * @returns {Thunk<Promise<unknown>>}
+ * @param {string[]} [folder] Narrows the files, for a browser tab that hears late of its session's end.
+ * @returns {Thunk<Promise<boolean>>} Whether the device has recorded that no one is signed in.
  */
 export const wipeDevice =
-  () =>
+  (folder = []) =>
   (dispatch, getState, { features, files, lockScreen, persistence, sessionToken, tasks }) =>
-    tasks.refresh('wipe', async () => {
+    tasks.refresh(`wipe/${folder}`, async () => {
       const { waitingUserIds } = getState().session;
       /** @param {string} key */
       const isWaiting = (key) => {
         const { userId, feature, field } = parseUserKey(key);
         return waitingUserIds.includes(userId) && Boolean(features[feature]?.unsent?.fields.includes(field));
       };
-      await persistence.flush();
+      const recorded = await persistence.flush();
       await tasks.attempt(
         sessionToken.retire,
         () => lockScreen.end(),
-        () => files.remove([]),
+        () => files.remove(folder),
         () => persistence.remove(USERS, isWaiting),
       );
       void dispatch(revokeRetiredTokens());
+      return recorded;
     });
 
 /**
@@ -64,7 +66,7 @@ export const endSession =
     dispatch(sessionEnded({ reason, keepUnsent }));
     socket.disconnect();
     await Promise.all([
-      dispatch(wipeDevice()),
+      dispatch(wipeDevice(state.session.user ? [state.session.user.id] : [])),
       ...state.companies.memberships.map(({ companyId }) => dispatch(forgetFeatures(companyId))),
     ]);
   };

@@ -42,7 +42,9 @@ const signIn =
         await sessionToken.retire(token);
         return void dispatch(revokeRetiredTokens());
       }
-      await dispatch(current ? endSession('replaced') : wipeDevice());
+      if (current) await dispatch(endSession('replaced'));
+      // The new token must never lie beside the last user's record.
+      if (!(await dispatch(wipeDevice()))) throw new Error('The last session is still stored');
       await sessionToken.write(token);
       await dispatch(beginSession({ token, user }));
       await persistence.flush();
