@@ -25,11 +25,13 @@ const PAGE_DOCUMENTS = 300;
  */
 export const deleteDiscardedFiles =
   (companyId) =>
-  async (dispatch, getState, { files, tasks }) => {
+  async (dispatch, getState, { files, persistence, tasks }) => {
     const state = getState();
     const documentIds = selectDocumentsState(state, companyId).index.discardedIds;
     if (documentIds.length === 0) return;
     const isOwned = watchOwner(getState, companyId);
+    // Otherwise a crash could leave a stored badge whose file has gone.
+    await persistence.flush();
     const deleted = await tasks.attempt(async () => {
       for (const documentId of documentIds) await files.remove(folderOf(state, companyId, documentId));
     });
