@@ -4,6 +4,7 @@ import { createFiles } from './files';
 import { createForeground } from './foreground';
 import { createLocale } from './locale';
 import { createNetwork } from './network';
+import { createPicker } from './picker';
 import { createSecrets } from './secrets';
 import { serverUrl } from './serverUrl';
 import { createSessionToken } from './sessionToken';
@@ -23,6 +24,7 @@ export function createServices() {
     foreground: createForeground(),
     locale: createLocale(),
     network: createNetwork(),
+    picker: createPicker(),
     sessionToken: createSessionToken(createSecrets(storage)),
     signInLink: createSignInLink(),
     socket: createSocket(server),
