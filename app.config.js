@@ -78,6 +78,7 @@ const plugins = ({ isRelease, firebase }) => [
   '@config-plugins/react-native-pdf',
   // An export makes no native project, and the plugin would warn every web build about Apple signing.
   ...(process.argv.includes('export') ? [] : ['@bacons/apple-targets']),
+  './plugins/withIosSourceMap',
   ['./plugins/withStorageSize', { megabytes: 64 }],
 ];
 

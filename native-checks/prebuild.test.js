@@ -125,6 +125,11 @@ function holdsForEveryBuild(build) {
     assert.ok(build.text('android/app/src/main/res/values/colors.xml').includes(`name="${colour}"`));
   });
 
+  test('release builds keep debug tables out of the bytecode, as the size check assumes', () => {
+    assert.match(build.text(`${IOS_APP}.xcodeproj/project.pbxproj`), /SOURCEMAP_FILE = /);
+    assert.doesNotMatch(build.text('android/app/build.gradle'), /^\s*hermesFlags/m);
+  });
+
   test('the privacy manifest declares no tracking', () => {
     assert.equal(build.privacy.NSPrivacyTracking, false);
     assert.ok(build.privacy.NSPrivacyCollectedDataTypes.length > 0);
