@@ -62,6 +62,17 @@ body {
   outline: none;
 }
 
+.mantine-Pill-root {
+background: var(--accent-wash);
+color: var(--accent);
+font-size: 0.8125rem;
+font-weight: 600;
+}
+
+.mantine-MultiSelect-inputField {
+min-width: 1.5rem;
+}
+
 .mantine-InputWrapper-label {
   margin-bottom: 0.25rem;
 }
