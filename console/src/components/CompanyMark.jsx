@@ -8,7 +8,7 @@ export const CompanyMark = ({ company, size }) => (
     src={company.logoUrl}
     size={size}
     radius={6}
-color="accent"
+    color="accent"
     // Logos are drawn for paper, so they keep a white ground in the dark scheme too.
     styles={{ image: { objectFit: 'contain', background: 'white', padding: size / 12 } }}
   >

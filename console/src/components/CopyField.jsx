@@ -16,7 +16,7 @@ export function CopyField({ label, value }) {
         {({ copied, copy }) => (
           <Button
             variant="default"
-data-autofocus
+            data-autofocus
             leftSection={copied ? <Check size={16} /> : <Copy size={16} />}
             onClick={copy}
           >

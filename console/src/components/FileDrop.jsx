@@ -1,4 +1,4 @@
-import { Group, Text } from '@mantine/core';
+import { Group, Text, UnstyledButton } from '@mantine/core';
 import { Dropzone } from '@mantine/dropzone';
 import { FileUp } from 'lucide-react';
 import classes from './FileDrop.module.css';
@@ -17,17 +17,18 @@ export function FileDrop({ label, hint, accept, multiple = false, compact, onFil
   return (
     <Dropzone
       className={classes.drop}
-      multiple={multiple}
+      activateOnKeyboard={false}
       useFsAccessApi={false}
       onDrop={(files) => files.length > 0 && onFiles(files)}
-      inputProps={{ accept, 'aria-label': label }}
+      inputProps={{ accept, multiple, 'aria-label': label }}
     >
       <Group justify="center" wrap="nowrap" py={compact ? 0 : 56}>
         <FileUp size={compact ? 24 : 32} strokeWidth={1.5} color="var(--accent)" />
         <div>
-          <Text fw={600} size={compact ? 'sm' : 'md'}>
+          {/* Its click reaches the zone, which opens the file chooser. */}
+          <UnstyledButton fw={600} fz={compact ? 'sm' : 'md'}>
             {label}
-          </Text>
+          </UnstyledButton>
           <Text size="sm" c="dimmed">
             {hint}
           </Text>

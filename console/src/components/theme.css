@@ -63,14 +63,14 @@ body {
 }
 
 .mantine-Pill-root {
-background: var(--accent-wash);
-color: var(--accent);
-font-size: 0.8125rem;
-font-weight: 600;
+  background: var(--accent-wash);
+  color: var(--accent);
+  font-size: 0.8125rem;
+  font-weight: 600;
 }
 
 .mantine-MultiSelect-inputField {
-min-width: 1.5rem;
+  min-width: 1.5rem;
 }
 
 .mantine-InputWrapper-label {

@@ -45,7 +45,7 @@ const variablesOf = (scheme) => ({
   '--mantine-color-dimmed': 'var(--muted)',
   '--mantine-color-placeholder': 'var(--muted)',
   '--mantine-color-error': 'var(--danger)',
-'--mantine-color-disabled': 'color-mix(in srgb, var(--rule) 60%, transparent)',
+  '--mantine-color-disabled': 'color-mix(in srgb, var(--rule) 60%, transparent)',
   '--mantine-color-default-border': 'var(--rule)',
   '--mantine-primary-color-contrast': 'var(--on-accent)',
 });

@@ -111,7 +111,9 @@ export function useRouteForm(route, { initialValues, params, toInput, check, don
   return {
     form,
     field: form.getInputProps,
-    submit: form.onSubmit(save, (errors) => focus(Object.keys(initialValues).find((name) => name in errors) ?? Object.keys(errors)[0])),
+    submit: form.onSubmit(save, (errors) =>
+      focus(Object.keys(initialValues).find((name) => name in errors) ?? Object.keys(errors)[0]),
+    ),
     saving: action.isPending,
     dirty: form.isDirty(),
     /** What went wrong, when it belongs to no input. */

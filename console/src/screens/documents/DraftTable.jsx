@@ -120,40 +120,48 @@ const DraftRow = memo(
             }
           />
         </label>
-        <TextInput
-          className={classes.title}
-          aria-label="Title"
-          value={values.title}
-          error={problems.title}
-          disabled={locked}
-          onChange={(event) => edit({ title: event.currentTarget.value })}
-        />
-        <TypeSelect
-          className={classes.type}
-          aria-label="Type"
-          blank="Choose a type"
-          value={values.type}
-          error={problems.type}
-          disabled={locked}
-          onChange={(event) => edit({ type: event.currentTarget.value })}
-        />
-        <RecipientPicker
-          className={classes.recipients}
-          aria-label="Recipients"
-          value={values.recipients}
-          error={problems.recipients}
-          disabled={locked}
-          onChange={(recipients) => edit({ recipients })}
-        />
+        {refusal ? (
+          <Text className={classes.refusal} size="sm" c="danger" fw={600}>
+            {refusal}
+          </Text>
+        ) : (
+          <>
+            <TextInput
+              className={classes.title}
+              aria-label="Title"
+              value={values.title}
+              error={problems.title}
+              disabled={locked}
+              onChange={(event) => edit({ title: event.currentTarget.value })}
+            />
+            <TypeSelect
+              className={classes.type}
+              aria-label="Type"
+              blank="Choose a type"
+              value={values.type}
+              error={problems.type}
+              disabled={locked}
+              onChange={(event) => edit({ type: event.currentTarget.value })}
+            />
+            <RecipientPicker
+              className={classes.recipients}
+              aria-label="Recipients"
+              value={values.recipients}
+              error={problems.recipients}
+              readOnly={locked}
+              onChange={(recipients) => edit({ recipients })}
+            />
+          </>
+        )}
         <Text className={classes.file} size="xs" c="dimmed">
           <Anchor component="button" ta="left" title="Preview" onClick={() => onPreview(file)}>
             {file.name}
           </Anchor>{' '}
           · {formatBytes(file.size)}
           {details}
-          {(refusal ?? failure) && (
+          {!refusal && failure && (
             <Text span display="block" size="sm" c="danger" fw={600} mt={2}>
-              {refusal ?? failure}
+              {failure}
             </Text>
           )}
         </Text>

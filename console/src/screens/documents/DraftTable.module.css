@@ -45,6 +45,11 @@
   grid-area: recipients;
 }
 
+.refusal {
+  grid-area: title / title / recipients / recipients;
+  align-self: center;
+}
+
 .file {
   grid-area: file;
   align-self: center;
