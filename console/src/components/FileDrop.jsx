@@ -20,7 +20,7 @@ export function FileDrop({ label, hint, accept, multiple = false, compact, onFil
       activateOnKeyboard={false}
       useFsAccessApi={false}
       onDrop={(files) => files.length > 0 && onFiles(files)}
-      inputProps={{ accept, multiple, 'aria-label': label }}
+      inputProps={{ accept, multiple, style: { display: 'none' } }}
     >
       <Group justify="center" wrap="nowrap" py={compact ? 0 : 56}>
         <FileUp size={compact ? 24 : 32} strokeWidth={1.5} color="var(--accent)" />
