@@ -143,6 +143,12 @@ test('the audit log has every action in order, and holds no name or address', as
   await host.send('PATCH', `/host/organisations/${later.organisationId}`, { name: 'Renamed' });
   await host.send('POST', `/host/documents/${document.id}/remind`);
   await host.get(`/host/documents/${document.id}/recipients.csv`);
+  const site = { siteName: 'North Mill', siteLat: 52, siteLng: 13 };
+  await host.send('POST', 'visits', {
+    ...site,
+    visitDate: new Date(Date.now() + 7 * 86_400_000).toISOString().slice(0, 10),
+    membershipIds: [guest.id],
+  });
   await world.removeRecipient(company, document, guest);
   await world.withdraw(company, document);
   await world.revoke(company, guest);
@@ -171,6 +177,7 @@ test('the audit log has every action in order, and holds no name or address', as
         'organisation.renamed Renamed',
         'document.reminded Migration test',
         'document.recipients_exported Migration test',
+        'visit.planned North Mill',
         'document.recipient_removed Migration test',
         'document.withdrawn Migration test',
         'guest.revoked Gita Gray',

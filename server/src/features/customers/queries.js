@@ -10,26 +10,33 @@ import { HOSTED_MEMBERSHIPS } from '../memberships/queries.js';
  * @typedef {Parsed<typeof listCustomers, 'query'>} CustomerQuery
  */
 
+/**
+ * Joins one HostedMembership, as `person`. The limit keeps this a lookup by key: as a plain join under a
+ * filter that the planner misjudges, it compares every customer with every organisation.
+ * @param {import('sql-template-tag').Sql} id
+ */
+export const personOf = (id) => sql`lateral (${HOSTED_MEMBERSHIPS} where m.id = ${id} limit 1) person`;
+
 /** For rows that have a HostedMembership's columns. */
 export const PERSON_TEXT = sql`display_name || ' ' || invited_email || ' ' || organisation`;
 export const PERSON_KEYS = sql`lower(organisation) as organisation_key, lower(display_name) as name_key`;
 export const PERSON_ORDER = /** @type {const} */ ({ organisation_key: 'text', name_key: 'text', id: 'uuid' });
 
-const HELD = sql`from deliveries where membership_id = page.id and state = 'current'`;
+const RECEIVED = sql`from deliveries where membership_id = page.id and state = 'current'`;
 const DOCUMENT_COUNTS = sql`
-  (select count(*) ${HELD}) as document_count, (select count(read_at) ${HELD}) as opened_count`;
+  (select count(*) ${RECEIVED}) as document_count, (select count(read_at) ${RECEIVED}) as opened_count`;
 
 /** Of someone invited more than once, only the latest membership, and none of someone erased. @param {string} companyId @param {Partial<CustomerQuery>} filter */
 export const customersOf = (companyId, { search = '', organisationId } = {}) => sql`
-  select *, ${PERSON_KEYS} from (
-    ${HOSTED_MEMBERSHIPS}
+  select person.*, ${PERSON_KEYS} from (
+    select m.id as wanted from memberships m
     where m.company_id = ${companyId} and m.role = 'guest' and m.invited_email <> ''
       ${organisationId ? sql`and m.organisation_id = ${organisationId}` : empty}
       and (m.status <> 'revoked' or m.id = (
         select id from memberships
         where company_id = m.company_id and role = 'guest' and invited_email = m.invited_email
         order by revoked_at desc nulls first, invited_at desc, id limit 1))
-  ) customer where ${matches(PERSON_TEXT, search)}`;
+  ) customer, ${personOf(sql`wanted`)} where ${matches(PERSON_TEXT, search)}`;
 
 /** @param {Tx} tx @param {string} companyId @param {CustomerQuery} query */
 export const selectCustomers = (tx, companyId, query) =>

@@ -2,8 +2,7 @@ import { REMINDER_GAP_HOURS } from '@shared-compliance/contract/host/library';
 import sql, { empty } from 'sql-template-tag';
 import { selectPage } from '../../db/paging.js';
 import { matches } from '../../db/search.js';
-import { PERSON_KEYS, PERSON_ORDER, PERSON_TEXT } from '../customers/queries.js';
-import { HOSTED_MEMBERSHIPS } from '../memberships/queries.js';
+import { PERSON_KEYS, PERSON_ORDER, PERSON_TEXT, personOf } from '../customers/queries.js';
 import { HELD } from './document-queries.js';
 
 /**
@@ -14,9 +13,6 @@ import { HELD } from './document-queries.js';
  * @import { Tx } from '../../db/database.js'
  * @typedef {Parsed<typeof listRecipients, 'query'>} RecipientQuery
  */
-
-/** The limit keeps this one lookup a person, whatever the planner guesses. @param {Sql} id */
-const personOf = (id) => sql`lateral (${HOSTED_MEMBERSHIPS} where m.id = ${id} limit 1) person`;
 
 const ADDRESSEE = sql`
   person.id as membership_id, invited_email as email, display_name, organisation_id, organisation,
