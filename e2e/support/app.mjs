@@ -62,5 +62,11 @@ export function appOn(page, world) {
 }
 
 export const test = base.extend({
+  /** A company with one invited guest, and `publish(fields)` to send that guest a document. */
+  async supplier({ world }, use) {
+    const company = await world.createCompany({ name: 'Sample Mills' });
+    const guest = await world.invite(company, { displayName: 'Sample Buyer', organisation: 'Sample Retail' });
+    await use({ company, guest, publish: (fields) => world.publish(company, [guest], fields) });
+  },
   app: ({ page, world }, use) => use(appOn(page, world)),
 });

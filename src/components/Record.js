@@ -1,6 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from './Text';
 import { space } from './theme';
+
+const COLUMN_MIN_WIDTH = 150;
 
 /**
  * A fact: a small capital label over its value.
@@ -31,17 +34,29 @@ export function Record({ label, value, tabular, onSpine, compact, style }) {
  *   compact?: boolean }} props
  */
 export function RecordGrid({ records, ...look }) {
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(2 * COLUMN_MIN_WIDTH);
+  const shown = records.flatMap(({ value, ...record }) => (value ? { ...record, value } : []));
+  const columns = Math.max(1, Math.min(shown.length, Math.floor(width / (COLUMN_MIN_WIDTH * fontScale))));
   return (
-    <View style={styles.grid}>
-      {records.map(({ value, ...record }) =>
-        value ? <Record key={record.label} value={value} {...record} {...look} style={styles.cell} /> : null,
-      )}
+    <View
+      style={styles.grid}
+      onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}
+    >
+      {shown.map((record) => (
+        <Record
+          key={record.label}
+          {...record}
+          {...look}
+          style={[styles.cell, { width: `${Math.floor(100 / columns)}%` }]}
+        />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   record: { gap: 2 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.md },
-  cell: { flexGrow: 1, flexShrink: 1, flexBasis: 136 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, marginRight: -space.md },
+  cell: { paddingRight: space.md },
 });

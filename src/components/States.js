@@ -83,7 +83,14 @@ export function LoadingState({ label, fraction }) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.lg, padding: space.xl },
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.lg,
+    paddingHorizontal: space.xl,
+    paddingVertical: space.xxl,
+  },
   tab: { width: 32, height: 8, borderTopLeftRadius: radius.tab, borderTopRightRadius: radius.tab },
   folder: {
     width: 80,

@@ -10,16 +10,9 @@ import {
   useFormat,
   useT,
 } from '../../components';
-import { useSlot } from '../shared';
+import { useMembership, useSlot } from '../shared';
 
-const TEXT_FIELDS = /** @type {const} */ ([
-  'issuerName',
-  'reference',
-  'product',
-  'lot',
-  'assessor',
-  'language',
-]);
+const TEXT_FIELDS = /** @type {const} */ (['reference', 'product', 'lot', 'assessor', 'language']);
 
 /** @param {{ document: import('@shared-compliance/contract/documents').Document }} props */
 export function DocumentDetails({ document }) {
@@ -29,7 +22,8 @@ export function DocumentDetails({ document }) {
   const { bottom } = useSafeAreaInsets();
   const actions = useSlot('viewerActions')({ document });
   const panels = useSlot('viewerPanel')({ document });
-  const { type, validUntil, pageCount, fileSizeBytes, sha256 } = document;
+  const { company } = useMembership();
+  const { type, issuerName, validUntil, pageCount, fileSizeBytes, sha256 } = document;
   return (
     <ScrollView tabIndex={0} style={styles.sheet} keyboardShouldPersistTaps="handled">
       <View style={[styles.column, { paddingBottom: bottom + space.xl }]}>
@@ -37,6 +31,10 @@ export function DocumentDetails({ document }) {
         <RecordGrid
           records={[
             { label: t('documents.field.type'), value: t(`documents.type.${type}`) },
+            {
+              label: t('documents.field.issuerName'),
+              value: issuerName === company.name ? null : issuerName,
+            },
             ...TEXT_FIELDS.map((field) => ({ label: t(`documents.field.${field}`), value: document[field] })),
             { label: t('documents.field.validUntil'), value: validUntil && format.calendarDate(validUntil) },
             {

@@ -35,7 +35,7 @@ function Row({ document, today, selected, onOpen }) {
           {format.date(publishedAt)}
         </Text>
       </View>
-      <Text variant="detail" color="muted" numberOfLines={2}>
+      <Text variant="detail" color="muted">
         {t('documents.fromTo', { issuer: issuerName, recipient: recipientOrgName })}
       </Text>
       <DocumentBadges document={document} saved={savedState(document)} today={today} style={styles.badges} />

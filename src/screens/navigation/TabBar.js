@@ -17,13 +17,14 @@ function TabButton({ tab, selected, rail, onPress }) {
   const styles = useStyles();
   const unread = useAppSelector((state) => tab.selectBadge?.(state) ?? 0);
   const name = t(tab.title);
+  const count = unread > BADGE_MAX ? `${BADGE_MAX}+` : unread;
   const inks = /** @type {const} */ ({ rail: ['onSpineMuted', 'onSpine'], bar: ['muted', 'accent'] });
   const ink = inks[rail ? 'rail' : 'bar'][Number(selected)];
   return (
     <Touchable
       role="tab"
       aria-selected={selected}
-      aria-label={unread > 0 ? t('common.tabUnread', { name, count: unread }) : name}
+      aria-label={unread > 0 ? t('common.tabUnread', { name, count }) : name}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={name}
       onPress={onPress}
@@ -31,21 +32,7 @@ function TabButton({ tab, selected, rail, onPress }) {
       style={[styles.tab, rail ? styles.railTab : styles.barTab, rail && selected && styles.railSelected]}
     >
       {selected && <View style={rail ? styles.railMark : styles.barMark} />}
-      <View>
-        <Icon name={tab.icon} size={22} color={ink} />
-        {unread > 0 && (
-          <View style={[styles.badge, rail && styles.railBadge]}>
-            <Text
-              variant="caption"
-              weight="bold"
-              color={rail ? 'spine' : 'onAccent'}
-              allowFontScaling={false}
-            >
-              {unread > BADGE_MAX ? `${BADGE_MAX}+` : unread}
-            </Text>
-          </View>
-        )}
-      </View>
+      <Icon name={tab.icon} size={22} color={ink} />
       <Text
         variant="caption"
         weight={selected ? 'bold' : 'semibold'}
@@ -55,6 +42,13 @@ function TabButton({ tab, selected, rail, onPress }) {
       >
         {name}
       </Text>
+      {unread > 0 && (
+        <View style={[styles.badge, rail && styles.railBadge]}>
+          <Text variant="caption" weight="bold" color={rail ? 'spine' : 'onAccent'} allowFontScaling={false}>
+            {count}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -100,7 +94,7 @@ const useStyles = makeStyles(({ colors }) => ({
   bar: { flexDirection: 'row', backgroundColor: colors.sheet, borderTopWidth: 1, borderColor: colors.rule },
   rail: { backgroundColor: colors.spine, borderRightWidth: 1, borderColor: colors.spinePressed },
   tab: { alignItems: 'center', justifyContent: 'center', gap: space.xs },
-  barTab: { flex: 1, minHeight: 56, paddingVertical: 6 },
+  barTab: { flex: 1, minHeight: 58, paddingTop: 10, paddingBottom: 6 },
   railTab: { minWidth: 96, minHeight: 68, padding: space.sm },
   railSelected: { backgroundColor: colors.spinePressed },
   barMark: {
@@ -114,8 +108,9 @@ const useStyles = makeStyles(({ colors }) => ({
   railMark: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4, backgroundColor: colors.onSpine },
   badge: {
     position: 'absolute',
-    top: -4,
-    left: 15,
+    top: 6,
+    left: '50%',
+    marginLeft: space.xs,
     minWidth: 18,
     alignItems: 'center',
     paddingHorizontal: 5,
