@@ -50,7 +50,7 @@ test('acceptance check 4: an opened test result shows its issuer, recipient and 
   const row = app.button('Migration test');
   await expect(row).toContainText(`Test result${day}From Sample Mills to Sample Retail`);
   await expect(row.getByRole('img', { name: 'Unread' })).toBeVisible();
-  await expect(app.tab('Documents, 1 unread')).toBeVisible();
+  await expect(app.tab('Documents 1 unread')).toBeVisible();
   await app.checkAccess();
 
   await row.click();

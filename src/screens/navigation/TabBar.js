@@ -17,14 +17,12 @@ function TabButton({ tab, selected, rail, onPress }) {
   const styles = useStyles();
   const unread = useAppSelector((state) => tab.selectBadge?.(state) ?? 0);
   const name = t(tab.title);
-  const count = unread > BADGE_MAX ? `${BADGE_MAX}+` : unread;
   const inks = /** @type {const} */ ({ rail: ['onSpineMuted', 'onSpine'], bar: ['muted', 'accent'] });
   const ink = inks[rail ? 'rail' : 'bar'][Number(selected)];
   return (
     <Touchable
       role="tab"
       aria-selected={selected}
-      aria-label={unread > 0 ? t('common.tabUnread', { name, count }) : name}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={name}
       onPress={onPress}
@@ -43,9 +41,13 @@ function TabButton({ tab, selected, rail, onPress }) {
         {name}
       </Text>
       {unread > 0 && (
-        <View style={[styles.badge, rail && styles.railBadge]}>
+        <View
+          role="img"
+          aria-label={t('common.unread', { count: unread })}
+          style={[styles.badge, rail && styles.railBadge]}
+        >
           <Text variant="caption" weight="bold" color={rail ? 'spine' : 'onAccent'} allowFontScaling={false}>
-            {count}
+            {unread > BADGE_MAX ? `${BADGE_MAX}+` : unread}
           </Text>
         </View>
       )}
