@@ -96,6 +96,31 @@ test('scenario: a PDF that needs a password is refused with the cause, and the r
   expect(await titlesOf(world, company, guest)).toEqual(['first', 'last']);
 });
 
+test('the review stops at a recipient revoked meanwhile, and a large organisation hides no other', async ({
+  host,
+  world,
+  company,
+}) => {
+  for (let n = 0; n < 6; n++)
+    await world.invite(company, { displayName: `Buyer ${n}`, organisation: 'Big Retail' });
+  await world.invite(company, { displayName: 'Zed', organisation: 'Small Shop' });
+  const leaver = await world.invite(company, { displayName: 'Leaver' });
+  await startPublishing(host, [pdfNamed('report.pdf')]);
+  await addressAll(host, 'Test result', 'Leaver');
+  await world.revoke(company, leaver);
+  await button(host, 'Review 1 document').click();
+  await expect(host.getByText('has since been revoked')).toBeVisible();
+  await expect(button(host, 'Publish 1 document')).toBeDisabled();
+
+  await button(host, 'Back to editing').click();
+  await addressAll(host, 'Test result', 'All customers');
+  await button(host, 'Review 1 document').click();
+  await expect(host.getByText('To 7 people in 2 organisations')).toBeVisible();
+  await expect(host.getByText('Small Shop')).toBeVisible();
+  await button(host, 'and 2 more at Big Retail').click();
+  await expect(host.getByText('Buyer 5')).toBeVisible();
+});
+
 test('a publication whose reply is lost is not published twice', async ({ host, world, company }) => {
   const guest = await world.addGuest(company, { displayName: 'Ada' });
   await startPublishing(host, [pdfNamed('once.pdf')]);

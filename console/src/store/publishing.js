@@ -1,10 +1,12 @@
 import { publishDocument } from '@shared-compliance/contract/host/documents';
 import { previewAddressing } from '@shared-compliance/contract/host/library';
+import { RECIPIENTS_MAX } from '@shared-compliance/contract/limits';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { ApiError, call } from './api.js';
 import { useCompany } from './company.js';
 import { fieldsOf } from './drafts.js';
+import { plural } from './format.js';
 import { refresh } from './query-client.js';
 import { addressingOf } from './recipients.js';
 
@@ -14,7 +16,7 @@ import { addressingOf } from './recipients.js';
  * @import { Draft } from './drafts.js'
  */
 
-/** @typedef {{ drafts: Draft[], people: Addressee[] }} Parcel Documents that go to the same people. */
+/** @typedef {{ drafts: Draft[], people: Addressee[], problem?: string }} Parcel Documents that go to the same people. */
 
 /**
  * @typedef {{ state: 'sending', fraction: number }
@@ -26,10 +28,17 @@ const UPLOADS_AT_ONCE = 3;
 const FAULTS_OF_THE_FILE = ['not_a_pdf', 'pdf_truncated', 'pdf_password', 'pdf_unreadable', 'too_large'];
 const MAY_HAVE_GONE_THROUGH = ['offline', 'unavailable', 'internal', 'conflict', 'bad_reply'];
 
+/** The server names a revoked recipient by id, which tells a host nothing. @param {ApiError} error */
+const inPlainWords = ({ code, field, message }) =>
+  code === 'invalid_request' && field?.endsWith('Ids')
+    ? 'Someone whom you chose has since been revoked. Choose the recipients again.'
+    : message;
+
 /** @param {ApiError} error */
-function marksFor({ code, message }) {
+function marksFor(error) {
+  const { code, message } = error;
   if (FAULTS_OF_THE_FILE.includes(code)) return { refusal: message };
-  if (!MAY_HAVE_GONE_THROUGH.includes(code)) return { failure: message };
+  if (!MAY_HAVE_GONE_THROUGH.includes(code)) return { failure: inPlainWords(error) };
   return {
     failure: `${message} It may have gone through, but trying again never publishes it twice.`,
     unconfirmed: true,
@@ -54,8 +63,17 @@ export function useParcels(drafts) {
       }
       return Promise.all(
         [...groups].map(async ([key, together]) => {
-          const { items } = await call(previewAddressing, { params, body: JSON.parse(key), signal });
-          return { drafts: together, people: items };
+          try {
+            const { items } = await call(previewAddressing, { params, body: JSON.parse(key), signal });
+            const problem =
+              items.length > RECIPIENTS_MAX
+                ? `A document can have at most ${plural(RECIPIENTS_MAX, 'recipient')}.`
+                : undefined;
+            return { drafts: together, people: items, problem };
+          } catch (error) {
+            if (!(error instanceof ApiError && error.field)) throw error;
+            return { drafts: together, people: [], problem: inPlainWords(error) };
+          }
         }),
       );
     },

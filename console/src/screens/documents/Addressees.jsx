@@ -1,51 +1,67 @@
 import { Anchor, Stack, Text } from '@mantine/core';
+import { memo } from 'react';
 import { useReveal } from '../../components/use-reveal.js';
 import { formatNumber, plural } from '../../store/format.js';
 
 /** @import { Addressee } from '@shared-compliance/contract/host/library' */
 
-const FIRST_PEOPLE = 12;
+const FIRST_ORGANISATIONS = 8;
+const FIRST_PEOPLE = 4;
 
-/** Everyone by name and address, under their organisation. @param {{ people: Addressee[] }} props */
-export function Addressees({ people }) {
-  const { shown, more } = useReveal(people, FIRST_PEOPLE);
-  const organisations = [...new Set(shown.map(({ organisation }) => organisation))];
-  const total = new Set(people.map(({ organisation }) => organisation)).size;
+/** Everyone by name and address. Each organisation folds by itself, so a large one hides no other. */
+export const Addressees = memo(
+  /** @param {{ people: Addressee[] }} props */
+  function Addressees({ people }) {
+    /** @type {Map<string, Addressee[]>} */
+    const organisations = new Map(people.map(({ organisation }) => [organisation, []]));
+    for (const person of people) organisations.get(person.organisation)?.push(person);
+    const { shown, more } = useReveal([...organisations], FIRST_ORGANISATIONS);
+    return (
+      <Stack gap="xs" align="flex-start" fz="sm">
+        <div className="label">
+          To {plural(people.length, 'person', 'people')} in {plural(organisations.size, 'organisation')}
+        </div>
+        {shown.map(([name, members]) => (
+          <Organisation key={name} name={name} members={members} />
+        ))}
+        {more.hasNextPage && (
+          <More onClick={more.fetchNextPage}>
+            {plural(organisations.size - shown.length, 'more organisation')}
+          </More>
+        )}
+      </Stack>
+    );
+  },
+);
+
+/** @param {{ name: string, members: Addressee[] }} props */
+function Organisation({ name, members }) {
+  const { shown, more } = useReveal(members, FIRST_PEOPLE);
   return (
-    <Stack gap="xs" align="flex-start">
-      <div className="label">
-        To {plural(people.length, 'person', 'people')} in {plural(total, 'organisation')}
-      </div>
-      {organisations.map((name) => (
-        <Text key={name} component="div" size="sm" maw="100%">
-          <Text inherit fw={600}>
-            {name}
+    <Text component="div" size="sm" maw="100%">
+      <Text inherit fw={600}>
+        {name}
+      </Text>
+      {shown.map(({ membershipId, displayName, email }) => (
+        <div key={membershipId}>
+          {displayName}{' '}
+          <Text span inherit c="dimmed">
+            {email}
           </Text>
-          {shown
-            .filter(({ organisation }) => organisation === name)
-            .map(({ membershipId, displayName, email }) => (
-              <div key={membershipId}>
-                {displayName}{' '}
-                <Text span inherit c="dimmed">
-                  {email}
-                </Text>
-              </div>
-            ))}
-        </Text>
+        </div>
       ))}
       {more.hasNextPage && (
-        <Anchor
-          component="button"
-          type="button"
-          fz="sm"
-          fw={600}
-          py="sm"
-          my={-8}
-          onClick={more.fetchNextPage}
-        >
-          Show more ({formatNumber(people.length - shown.length)} not listed)
-        </Anchor>
+        <More onClick={more.fetchNextPage}>
+          {formatNumber(members.length - shown.length)} more at {name}
+        </More>
       )}
-    </Stack>
+    </Text>
   );
 }
+
+/** @param {{ onClick: () => void, children: import('react').ReactNode }} props */
+const More = ({ onClick, children }) => (
+  <Anchor component="button" type="button" ta="left" py="sm" my={-8} onClick={onClick}>
+    and {children}
+  </Anchor>
+);

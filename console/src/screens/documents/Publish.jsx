@@ -22,11 +22,8 @@ export function Publish() {
   const [published, setPublished] = useState(0);
 
   const sendable = drafts.filter(({ refusal }) => !refusal);
-  const incomplete = step === 'incomplete' ? countIncomplete() : 0;
+  const incomplete = sendable.filter(({ values }) => Object.keys(draftProblems(values)).length > 0).length;
   const troubled = drafts.filter(({ refusal, failure }) => refusal ?? failure).length;
-  function countIncomplete() {
-    return sendable.filter(({ values }) => Object.keys(draftProblems(values)).length > 0).length;
-  }
 
   /** @param {File[]} files */
   function add(files) {
@@ -37,7 +34,7 @@ export function Publish() {
   }
 
   function review() {
-    if (countIncomplete() === 0) return setStep('review');
+    if (incomplete === 0) return setStep('review');
     flushSync(() => setStep('incomplete'));
     /** @type {HTMLElement | null} */ (
       document.querySelector('main :is(input, select)[aria-invalid="true"]')
@@ -95,7 +92,7 @@ export function Publish() {
               {plural(troubled, 'file was', 'files were')} not published. Each row says why.
             </Notice>
           )}
-          {incomplete > 0 && (
+          {step === 'incomplete' && incomplete > 0 && (
             <Notice tone="warning">
               {plural(incomplete, 'document needs', 'documents need')} a title, a type or recipients.
             </Notice>

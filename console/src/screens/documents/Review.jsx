@@ -24,7 +24,7 @@ export function Review({ drafts, leftOut, onBack, onFinished }) {
   const people = new Set(
     parcels.data?.flatMap((parcel) => parcel.people.map(({ membershipId }) => membershipId)),
   );
-  const unaddressed = parcels.data?.some((parcel) => parcel.people.length === 0);
+  const blocked = parcels.data?.some(({ problem }) => problem);
   const finished = Object.values(uploads ?? {}).filter(({ state }) => state !== 'sending').length;
 
   // The button that led here has gone, and a second press of Enter must not publish unread.
@@ -41,10 +41,8 @@ export function Review({ drafts, leftOut, onBack, onFinished }) {
       {leftOut > 0 && (
         <Notice tone="warning">{plural(leftOut, 'file')} that cannot be published will be left out.</Notice>
       )}
-      {unaddressed && (
-        <Notice tone="danger">
-          Some documents would reach nobody, because their recipients were revoked. Go back and choose others.
-        </Notice>
+      {blocked && (
+        <Notice tone="warning">Some of these cannot be sent as addressed. Go back and change them.</Notice>
       )}
       <Loaded query={parcels}>
         {(all) =>
@@ -57,7 +55,11 @@ export function Review({ drafts, leftOut, onBack, onFinished }) {
                     <Enclosure key={draft.id} draft={draft} upload={uploads?.[draft.id]} />
                   ))}
                 </Stack>
-                <Addressees people={parcel.people} />
+                {parcel.problem ? (
+                  <Notice tone="danger">{parcel.problem}</Notice>
+                ) : (
+                  <Addressees people={parcel.people} />
+                )}
               </SimpleGrid>
             </Sheet>
           ))
@@ -77,7 +79,7 @@ export function Review({ drafts, leftOut, onBack, onFinished }) {
               Back to editing
             </Button>
             <Button
-              disabled={!parcels.data || unaddressed}
+              disabled={!parcels.data || blocked}
               onClick={async () => {
                 const result = await publish(parcels.data ?? []);
                 if (result) onFinished(result);
