@@ -25,3 +25,6 @@ const CATALOGUES = [
  * @returns {Record<string, string>}
  */
 export const messagesFor = (language) => Object.assign({}, ...CATALOGUES.map((feature) => feature[language]));
+
+/** Whose conventions dates and numbers follow. */
+export const LOCALES = { en: 'en-GB', de: 'de-DE', zh: 'zh-CN' };

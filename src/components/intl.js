@@ -1,12 +1,9 @@
 import 'intl-pluralrules';
 import { useCallback, useMemo } from 'react';
 import { IntlProvider, useIntl } from 'react-intl';
-import { messagesFor } from '../../locales';
+import { LOCALES, messagesFor } from '../../locales';
 
 /** @import { Language } from '@shared-compliance/contract/fields' */
-
-/** Whose conventions dates and numbers follow. */
-export const LOCALES = { en: 'en-GB', de: 'de-DE', zh: 'zh-CN' };
 
 /** @param {import('react').PropsWithChildren<{ language: Language }>} props */
 export function LanguageProvider({ language, children }) {

@@ -1,9 +1,9 @@
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
+import { LOCALES } from '../../../locales';
 import { ErrorBoundary, ErrorState, Screen, UiProvider, useT } from '../../components';
 import { useFontsSettled } from '../../components/fonts';
-import { LOCALES } from '../../components/intl';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectLanguage } from '../../store/preferences/selectors';
 import { reportError } from '../../store/reportError';
