@@ -1,4 +1,5 @@
 import { CHANGED, MEMBERSHIP_REVOKED } from '@shared-compliance/contract/live';
+import { MESSAGE_NEW } from '@shared-compliance/contract/messages';
 import { useEffect, useState } from 'react';
 import { io } from 'socket.io-client';
 import { refresh } from './query-client.js';
@@ -24,9 +25,9 @@ async function refreshStale() {
   while (staleTopics.size > 0) {
     const stale = new Set(staleTopics);
     staleTopics.clear();
-    await refresh({
-      predicate: ({ meta }) => !Array.isArray(meta?.topics) || meta.topics.some((topic) => stale.has(topic)),
-    });
+    await refresh(
+      ({ meta }) => !Array.isArray(meta?.topics) || meta.topics.some((topic) => stale.has(topic)),
+    );
     await new Promise((resolve) => setTimeout(resolve, REFRESH_GAP_MS));
   }
   refreshing = false;
@@ -72,6 +73,8 @@ export function useLiveUpdates(companyId) {
       connect_error: onLost,
       disconnect: onLost,
       [CHANGED]: onChanged,
+      [MESSAGE_NEW]: (/** @type {{ companyId: string }} */ message) =>
+        onChanged({ ...message, topic: 'messages' }),
       [MEMBERSHIP_REVOKED]: () => void refresh(),
     });
     for (const [event, listener] of listeners) socket.on(event, listener);

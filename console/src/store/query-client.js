@@ -1,7 +1,7 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { ApiError } from './api.js';
 
-/** @import { QueryFilters } from '@tanstack/react-query' */
+/** @import { Query } from '@tanstack/react-query' */
 
 export const SESSION_KEY = ['session'];
 
@@ -36,9 +36,11 @@ export const queryClient = new QueryClient({
 
 /**
  * Fetches again whatever is on screen. A read already under way may predate the change, so it restarts.
- * @param {QueryFilters} [filters]
+ * @param {(query: Query) => boolean} [isStale]
  */
-export async function refresh(filters) {
+export async function refresh(isStale = () => true) {
+  // A static query is never fetched again, so cancelling one would leave it loading for ever.
+  const filters = { predicate: (/** @type {Query} */ query) => !query.isStatic() && isStale(query) };
   await queryClient.cancelQueries(filters);
   await queryClient.invalidateQueries(filters);
 }
