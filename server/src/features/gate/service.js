@@ -49,8 +49,18 @@ export async function open({ db, clock }, token) {
 
 /** Checks are limited for each link, so that its holder cannot find names by trying codes. @param {Context} ctx */
 export function createChecker(ctx) {
-  const inMinute = ctx.createLimiter({ name: 'gate-minute', points: GATE_CHECKS_PER_MINUTE, seconds: 60 });
-  const inDay = ctx.createLimiter({ name: 'gate-day', points: GATE_CHECKS_PER_DAY, seconds: 24 * 3600 });
+  const inMinute = ctx.createLimiter({
+    name: 'gate-minute',
+    points: GATE_CHECKS_PER_MINUTE,
+    seconds: 60,
+    shared: true,
+  });
+  const inDay = ctx.createLimiter({
+    name: 'gate-day',
+    points: GATE_CHECKS_PER_DAY,
+    seconds: 24 * 3600,
+    shared: true,
+  });
 
   /** @param {string} token @param {string} code */
   return async function check(token, code) {

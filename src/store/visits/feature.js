@@ -1,0 +1,12 @@
+import { visitsReducer } from './slice';
+import { syncVisits } from './thunks';
+
+/** @type {import('../types').CompanyFeature<import('./slice').VisitsState>} */
+export const visitsFeature = {
+  scope: 'company',
+  reducer: visitsReducer,
+  stored: ['kept', 'ticks', 'offlineIds'],
+  // A linked document appears on a visit only once it has been sent to the guest.
+  topics: ['visits', 'documents'],
+  sync: syncVisits,
+};

@@ -1,0 +1,70 @@
+import { createSlice, original } from '@reduxjs/toolkit';
+
+/** @import { PayloadAction } from '@reduxjs/toolkit' */
+/** @import { Visit } from '@shared-compliance/contract/visits' */
+
+/**
+ * @typedef {object} VisitsState
+ * @property {Visit[] | null} kept Those on the device. Null until the server has listed them.
+ * @property {Visit[]} overflow The rest, which lasts until the app closes.
+ * @property {Record<string, string[] | undefined>} ticks The ticked items of each visit, by their text, so
+ *   that they stay when the hosts add, remove or reorder others. They never leave the device.
+ * @property {string[]} offlineIds Visits that the guest made ready for offline.
+ */
+
+/** @type {VisitsState} */
+export const emptyVisits = { kept: null, overflow: [], ticks: {}, offlineIds: [] };
+
+/** A stored row must stay under 2 MB, and a character can take three bytes. */
+const KEPT_MAX_CHARACTERS = 600_000;
+
+/**
+ * What fits on the device: those made ready for offline, then the nearest to today.
+ * @param {Visit[]} visits @param {string[]} offlineIds @param {number} now
+ */
+function split(visits, offlineIds, now) {
+  /** @param {Visit} visit */
+  const distance = ({ id, visitDate }) =>
+    offlineIds.includes(id) ? 0 : Math.abs(Date.parse(visitDate) - now);
+  const nearest = [...visits].sort((a, b) => distance(a) - distance(b));
+  let room = KEPT_MAX_CHARACTERS;
+  const kept = nearest.filter((visit) => (room -= JSON.stringify(visit).length) >= 0);
+  return { kept, overflow: nearest.slice(kept.length) };
+}
+
+const slice = createSlice({
+  name: 'visits',
+  initialState: emptyVisits,
+  reducers: {
+    visitsListed(
+      state,
+      /** @type {PayloadAction<{ companyId: string, visits: Visit[], now: number }>} */ { payload },
+    ) {
+      const before = /** @type {VisitsState} */ (original(state));
+      return { ...before, ...split(payload.visits, before.offlineIds, payload.now) };
+    },
+    visitMadeOffline(
+      state,
+      /** @type {PayloadAction<{ companyId: string, visitId: string, now: number }>} */ { payload },
+    ) {
+      const before = /** @type {VisitsState} */ (original(state));
+      const offlineIds = [...new Set([...before.offlineIds, payload.visitId])];
+      return {
+        ...before,
+        offlineIds,
+        ...split([...(before.kept ?? []), ...before.overflow], offlineIds, payload.now),
+      };
+    },
+    itemTicked(
+      state,
+      /** @type {PayloadAction<{ companyId: string, visitId: string, item: string, ticked: boolean }>} */
+      { payload: { visitId, item, ticked } },
+    ) {
+      const others = state.ticks[visitId]?.filter((each) => each !== item) ?? [];
+      state.ticks[visitId] = ticked ? [...others, item] : others;
+    },
+  },
+});
+
+export const { visitsListed, visitMadeOffline, itemTicked } = slice.actions;
+export const visitsReducer = slice.reducer;

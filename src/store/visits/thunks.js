@@ -1,0 +1,99 @@
+import { siteTime } from '@shared-compliance/contract/visit-day';
+import { acknowledgeRules, listVisits } from '@shared-compliance/contract/visits';
+import { serverNow } from '../connection/selectors';
+import { saveDocument } from '../documents/save';
+import { failure, success } from '../outcome';
+import { selectOwner } from '../owner';
+import { request } from '../request';
+import { syncCompany } from '../sync/thunks';
+import { selectVisit } from './selectors';
+import { visitMadeOffline, visitsListed } from './slice';
+
+/** @import { Visit } from '@shared-compliance/contract/visits' */
+/** @import { Outcome, Thunk } from '../types' */
+
+/** A stop has no end of its own, so the calendar gives the last one an hour. */
+const LAST_STOP_MS = 3_600_000;
+
+/** @param {string} companyId @returns {Thunk<Promise<Outcome>>} */
+export const syncVisits =
+  (companyId) =>
+  (dispatch, getState, { tasks }) =>
+    tasks.refresh(`visits/${selectOwner(getState(), companyId)}`, async () => {
+      /** A visit that is moved meanwhile can be on two pages. @type {Map<string, Visit>} */
+      const visits = new Map();
+      /** @type {string | undefined} */
+      let cursor;
+      do {
+        const page = await dispatch(
+          request(listVisits, { companyId, params: { id: companyId }, query: { cursor } }),
+        );
+        if (!page.ok) return page;
+        for (const visit of page.data.items) visits.set(visit.id, visit);
+        cursor = page.data.cursor ?? undefined;
+      } while (cursor);
+      dispatch(visitsListed({ companyId, visits: [...visits.values()], now: serverNow(getState()) }));
+      return success(undefined);
+    });
+
+/** Fails with `conflict` if the rules have changed, and then shows the new ones. @param {Visit} visit @returns {Thunk<Promise<Outcome<unknown>>>} */
+export const acknowledgeSiteRules =
+  ({ id, companyId, rulesVersion }) =>
+  async (dispatch) => {
+    const outcome = await dispatch(
+      request(acknowledgeRules, { companyId, params: { id }, body: { rulesVersion } }),
+    );
+    if (outcome.ok || outcome.code === 'conflict') await dispatch(syncVisits(companyId));
+    return outcome;
+  };
+
+/** Saves the visit and its linked documents as they are now. One bad file does not stop the rest. @param {Visit} visit @returns {Thunk<Promise<Outcome>>} */
+export const makeReadyOffline =
+  ({ id: visitId, companyId }) =>
+  async (dispatch, getState, { persistence }) => {
+    await dispatch(syncCompany(companyId, 'documents'));
+    const visit = selectVisit(getState(), companyId, visitId);
+    if (!visit) return failure('dropped');
+
+    /** @type {Outcome} */
+    let outcome = success(undefined);
+    for (const documentId of visit.documentIds) {
+      const saved = await dispatch(saveDocument({ companyId, documentId }));
+      if (saved.ok) continue;
+      if (['offline', 'dropped'].includes(saved.code)) return saved;
+      outcome = saved;
+    }
+    if (!outcome.ok) return outcome;
+    dispatch(visitMadeOffline({ companyId, visitId, now: serverNow(getState()) }));
+    return (await persistence.flush()) ? outcome : failure('device_storage');
+  };
+
+/** @param {Visit} visit @returns {Thunk<Promise<Outcome>>} */
+export const openInMaps =
+  ({ siteName, siteLat, siteLng }) =>
+  (_dispatch, _getState, { maps }) =>
+    maps.open({ name: siteName, latitude: siteLat, longitude: siteLng }).then(
+      () => success(undefined),
+      () => failure('no_app'),
+    );
+
+/**
+ * @param {Visit} visit @param {string} title
+ * @returns {Thunk<Promise<'opened' | 'downloaded' | 'denied' | 'unavailable'>>}
+ */
+export const addToCalendar =
+  (visit, title) =>
+  (_dispatch, _getState, { calendar }) => {
+    const { id, siteName, siteAddress, siteNotes, visitDate, timeZone, stops } = visit;
+    const times = stops.map(({ time }) => siteTime(visit, time));
+    const when =
+      times.length > 0
+        ? { startsAtMs: Math.min(...times), endsAtMs: Math.max(...times) + LAST_STOP_MS, timeZone }
+        : { date: visitDate };
+    const itinerary = stops.map((stop) => `${stop.time} ${stop.title}`).join('\n');
+    const location = [siteName, siteAddress].filter(Boolean).join(', ');
+    const notes = [itinerary, siteNotes].filter(Boolean).join('\n\n');
+    return calendar
+      .add({ id, title, location, notes, when })
+      .catch(() => /** @type {const} */ ('unavailable'));
+  };
