@@ -219,5 +219,10 @@ test.describe('at a desk', () => {
     await app.tab('Details').click();
     await expect(app.text('Sample Labs')).toBeVisible();
     await app.checkAccess();
+
+    await page.setViewportSize({ width: 800, height: 1100 });
+    await expect(app.pages.getByText('Second report')).toBeVisible();
+    await app.button('Back').click();
+    await expect(app.button('First report')).toBeVisible();
   });
 });

@@ -3,7 +3,7 @@ import { Badge, Badges, CompanyLogo, EmptyState, Row, Screen, Sheet, space, useT
 import { selectCompaniesStatus, selectMemberships } from '../../store/companies/selectors';
 import { companyChosen } from '../../store/companies/slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { useAppNavigation, useRefresh } from '../shared';
+import { useAppNavigation, useRefresh, useSlot } from '../shared';
 import { StatusBanners } from '../shared/StatusBanners';
 import { SignOutButton } from './SignOutButton';
 import { Start } from './Start';
@@ -52,6 +52,7 @@ export function CompanyPicker() {
   const memberships = useAppSelector(selectMemberships);
   const status = useAppSelector(selectCompaniesStatus);
   const { control, button } = useRefresh();
+  const accountRows = useSlot('settingsAccount')({});
   if (status !== 'ready') return <Start />;
   return (
     <Screen
@@ -70,6 +71,7 @@ export function CompanyPicker() {
           ))}
         </Sheet>
       )}
+      {memberships.length === 0 && accountRows.length > 0 && <Sheet>{accountRows}</Sheet>}
       <SignOutButton />
     </Screen>
   );

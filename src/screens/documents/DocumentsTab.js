@@ -1,4 +1,5 @@
-import { useCallback } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
 import { View } from 'react-native';
 import { EmptyState, makeStyles, useT } from '../../components';
 import {
@@ -28,6 +29,14 @@ export function DocumentsTab() {
       isWide ? navigation.setParams({ open: documentId }) : navigation.navigate('Document', { documentId }),
     [navigation, isWide],
   );
+
+  // Turning a tablet upright must not close what is being read.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isWide || !open || !isFocused) return;
+    navigation.setParams({ open: undefined });
+    onOpen(open);
+  }, [navigation, isWide, open, isFocused, onOpen]);
 
   return (
     <CompanyScreen
