@@ -1,5 +1,6 @@
 /** A throwaway PostgreSQL cluster for tests and benchmarks, from the programs installed on this machine. */
 import { execFileSync } from 'node:child_process';
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
@@ -15,12 +16,15 @@ function program(name) {
   return versions.map((version) => join(DEBIAN_HOME, version, 'bin', name)).find(existsSync) ?? name;
 }
 
+/** Below the range that systems hand to outgoing connections, so it stays free while its server restarts. */
 export async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = /** @type {import('node:net').AddressInfo} */ (probe.address());
-  await once(probe.close(), 'close');
-  return port;
+  for (;;) {
+    const port = randomInt(12_000, 32_000);
+    const probe = createServer().listen(port, '127.0.0.1');
+    if (!(await once(probe, 'listening').catch(() => false))) continue;
+    await once(probe.close(), 'close');
+    return port;
+  }
 }
 
 /** PostgreSQL refuses to run as root. */

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import { addCompanyCommands } from '../src/cli/companies.js';
+import { addEvidenceCommands } from '../src/cli/evidence.js';
 import { addOperationsCommands } from '../src/cli/operations.js';
 import { addStartCommand } from '../src/cli/start.js';
 import { OperatorError } from '../src/operator-error.js';
@@ -10,6 +11,7 @@ program.name('shared-compliance').version(VERSION).showHelpAfterError();
 addStartCommand(program);
 addCompanyCommands(program);
 addOperationsCommands(program);
+addEvidenceCommands(program);
 
 try {
   await program.parseAsync();

@@ -1,18 +1,17 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
+
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { promisify } from 'node:util';
+
 import { createWorld, makePdf, spawnServer, until } from './support/index.js';
 import { tempFolder } from './support/settings.js';
-import { COMMAND } from './support/spawn.js';
+import { runCommand } from './support/spawn.js';
 
 test('the operator creates a company, invites a guest and publishes a PDF, with the generated token', async (t) => {
   const server = await spawnServer({ env: { OPERATOR_TOKEN: '' } });
   t.after(() => server.stop());
-  const run = async (...args) =>
-    JSON.parse((await promisify(execFile)(process.execPath, [COMMAND, ...args], { env: server.env })).stdout);
+  const run = async (...args) => JSON.parse(await runCommand(server.env, ...args));
   const [file, path] = [await makePdf(), join(tempFolder(), 'Lot 4.pdf')];
   writeFileSync(path, file);
 

@@ -50,11 +50,11 @@ export async function openJobs(connections, report) {
   });
   boss.on('error', (error) => report(error, 'jobs'));
   await boss.start();
-  for (const name of QUEUES) await boss.createQueue(name);
-  // Requests may add jobs, and read none. Two servers granting at once would fail, hence the lock.
+  // Servers that start together would deadlock on this, hence the lock. Requests may add jobs, and read none.
   await executeSql(
     `do $$ begin
       perform pg_advisory_xact_lock(hashtext('migrations'));
+      perform pgboss.create_queue(name, '{"policy": "standard"}') from unnest('{${QUEUES}}'::text[]) name;
       execute format('grant usage on schema pgboss to %1$I; grant select on pgboss.queue to %1$I;
         grant insert, select (id) on pgboss.job to %1$I', request_role());
     end $$`,

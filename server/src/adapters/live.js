@@ -10,6 +10,7 @@ import { joinCluster } from './live-cluster.js';
  */
 
 const INVITED = 'invited';
+const NUDGE_DELAY_MS = 1000;
 const MAX_EVENT_BYTES = 64 * 1024;
 
 export const rooms = {
@@ -44,9 +45,27 @@ export async function openLive({ databaseUrl }, report) {
   }
   io.on(INVITED, admit);
 
+  /** @type {Map<string, NodeJS.Timeout>} */
+  const nudges = new Map();
+
   return {
     io,
-    close: async () => leaveCluster?.(),
+    async close() {
+      nudges.forEach(clearTimeout);
+      await leaveCluster?.();
+    },
+
+    /**
+     * Asks a company's hosts to sync soon. A busy company's many read marks become one event a second.
+     * @param {string} companyId @param {Topic} topic
+     */
+    nudgeHosts(companyId, topic) {
+      const key = topic + companyId;
+      if (nudges.has(key)) return;
+      const send = () =>
+        nudges.delete(key) && io.to(rooms.hosts(companyId)).emit(CHANGED, { companyId, topic });
+      nudges.set(key, setTimeout(send, NUDGE_DELAY_MS));
+    },
 
     /**
      * Asks the company's hosts, and the guests named, to sync.

@@ -1,8 +1,10 @@
 import { createHash } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
-import { json } from 'node:stream/consumers';
+
 import { pipeline } from 'node:stream/promises';
+import { crc32 } from 'node:zlib';
 import yauzl from 'yauzl';
 import { openStorage } from '../adapters/storage.js';
 import { openConnections } from '../db/connections.js';
@@ -21,6 +23,9 @@ import { loadTables, prepareToLoad } from './load.js';
 
 const FILE_KEY = /^[\w-]+\/[\w-]+$/;
 
+/** @param {string} name */
+const damaged = (name) => new OperatorError(`The backup's copy of ${name} is damaged.`);
+
 /** @param {string} path */
 async function openArchive(path) {
   const zip = await yauzl.openPromise(path, { autoClose: false }).catch((error) => {
@@ -30,13 +35,24 @@ async function openArchive(path) {
   const entries = new Map();
   for await (const entry of zip.eachEntry()) entries.set(entry.fileName, entry);
 
-  /** @param {string} name */
-  function read(name) {
+  /** Copies an entry to a file, and resolves to its SHA-256. @param {string} name @param {string} target */
+  async function extract(name, target) {
     const entry = entries.get(name);
     if (!entry) throw new OperatorError(`${path} is not a whole backup: it lacks ${name}.`);
-    return zip.openReadStreamPromise(entry);
+    const hash = createHash('sha256');
+    // yauzl leaves checking the ZIP's own checksum to its caller.
+    let checksum = 0;
+    const source = (await zip.openReadStreamPromise(entry)).on('data', (chunk) => {
+      hash.update(chunk);
+      checksum = crc32(chunk, checksum);
+    });
+    await pipeline(source, createWriteStream(target, { mode: 0o600 })).catch((error) => {
+      throw error.syscall ? error : damaged(name);
+    });
+    if (checksum !== entry.crc32) throw damaged(name);
+    return hash.digest('hex');
   }
-  return { read, close: () => zip.close() };
+  return { extract, close: () => zip.close() };
 }
 
 /**
@@ -63,14 +79,8 @@ async function restoreFiles(config, archive, folder) {
   let count = 0;
   try {
     for await (const { key, sha256 } of filesOf(folder)) {
-      const hash = createHash('sha256');
-      const source = await archive.read(`files/${key}.pdf`);
-      await pipeline(
-        source.on('data', (chunk) => hash.update(chunk)),
-        createWriteStream(path, { mode: 0o600 }),
-      );
-      if (hash.digest('hex') !== sha256 || !FILE_KEY.test(key))
-        throw new OperatorError(`The backup's copy of ${key} is damaged.`);
+      if (!FILE_KEY.test(key) || (await archive.extract(`files/${key}.pdf`, path)) !== sha256)
+        throw damaged(key);
       await storage.put(key, path);
       count++;
     }
@@ -88,13 +98,15 @@ async function restoreFiles(config, archive, folder) {
 export async function restoreBackup(config, path) {
   const archive = await openArchive(path);
   try {
-    const manifest = /** @type {Manifest} */ (await json(await archive.read('manifest.json')));
-    if (manifest.kind !== 'backup') throw new OperatorError(`${path} is not a backup of a whole server.`);
-    if (manifest.format > DUMP_FORMAT) throw new OperatorError(`${path} was made by a newer release.`);
     return await withDatabase(config, async (connections, folder) => {
+      await archive.extract('manifest.json', join(folder, 'manifest.json'));
+      /** @type {Manifest} */
+      const manifest = JSON.parse(await readFile(join(folder, 'manifest.json'), 'utf8'));
+      if (manifest.kind !== 'backup') throw new OperatorError(`${path} is not a backup of a whole server.`);
+      if (manifest.format > DUMP_FORMAT) throw new OperatorError(`${path} was made by a newer release.`);
       await prepareToLoad(connections, manifest);
       for (const name of manifest.tables.map((table) => basename(fileOf(table)))) {
-        await pipeline(await archive.read(`tables/${name}`), createWriteStream(join(folder, name)));
+        await archive.extract(`tables/${name}`, join(folder, name));
       }
       const files = await restoreFiles(config, archive, folder);
       await loadTables(connections, folder, { rewound: true });

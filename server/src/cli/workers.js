@@ -24,6 +24,7 @@ export function superviseWorkers(count) {
   cluster.fork();
   cluster.on('listening', () => {
     if (++listening === 1 && !stopping) for (let started = 1; started < count; started++) cluster.fork();
+    if (listening === count) console.log(`All ${count} workers are serving.`);
   });
   cluster.on('exit', () => {
     if (stopping) return;

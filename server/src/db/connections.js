@@ -14,7 +14,11 @@ types.setTypeParser(builtins.TIMESTAMPTZ, (/** @type {string} */ text) => parseT
 types.setTypeParser(builtins.DATE, String);
 types.setTypeParser(builtins.INT8, Number);
 
-const TAKE_ROLE = { request: "select set_config('role', request_role(), false)", owner: 'reset role' };
+// Policies inflate a plan's estimated cost, so compiling would start on queries that it only slows.
+const TAKE_ROLE = {
+  request: "select set_config('role', request_role(), false), set_config('jit', 'off', false)",
+  owner: 'reset role',
+};
 
 /** @param {Config} config */
 async function openPools({ databaseUrl, dataDir }) {

@@ -84,6 +84,12 @@ export async function buildApp(ctx) {
     done();
   });
 
+  app.addHook('preClose', async () => {
+    // A connection that finishes its request during shutdown would otherwise be kept alive, and waited for.
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 100).unref();
+    app.server.once('close', () => clearInterval(sweep));
+  });
+
   await serveOpenApi(app);
   await serveWebApps(app, ctx.config);
   app.get('/healthz', async () => ctx.db.system((tx) => tx.row(sql`select 'ok' as status`)));

@@ -1,7 +1,8 @@
 import escape from 'escape-html';
 
 /**
- * @typedef {string | { label: string, url: string } | { code: string }} Block A paragraph, a button or a code.
+ * @typedef {string | { label: string, url: string, quiet?: boolean } | { code: string }} Block A paragraph, a
+ *   button (or, if quiet, a small link) or a code.
  * @import { Mail } from '../adapters/mailer.js'
  */
 
@@ -16,6 +17,8 @@ function asHtml(block) {
   if (typeof block === 'string') return `<p>${escape(block)}</p>`;
   if ('code' in block)
     return `<p style="font-size:28px;font-weight:700;letter-spacing:4px">${escape(block.code)}</p>`;
+  if (block.quiet)
+    return `<p><a href="${escape(block.url)}" style="font-size:13px;color:#595A6B">${escape(block.label)}</a></p>`;
   const button = 'display:inline-block;padding:12px 20px;border-radius:6px;background:#5B2A72;color:#fff';
   return `<p><a href="${escape(block.url)}" style="${button};font-weight:600;text-decoration:none">${escape(block.label)}</a></p>`;
 }

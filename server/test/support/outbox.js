@@ -2,27 +2,19 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { simpleParser } from 'mailparser';
 
+/** A mail's parts, with its sign-in `link`, `token` and `code` if it has them. */
+export async function parseMail(source) {
+  const { to, subject, text, html, headerLines } = await simpleParser(source);
+  const [link, token] = /\S+\/sign-in#token=([\w-]+)/.exec(text) ?? [];
+  const code = /^\d{8}$/m.exec(text)?.[0];
+  return { to: to.value[0].address, subject, text, html, headerLines, link, token, code };
+}
+
 /** Reads the mail that a server without SMTP has written. */
 export function openOutbox(dataDir) {
   const folder = join(dataDir, 'outbox');
   const parsed = new Map();
-
-  async function parse(name) {
-    const { to, subject, text, html, headerLines } = await simpleParser(await readFile(join(folder, name)));
-    const [link, token] = /\S+\/sign-in#token=([\w-]+)/.exec(text) ?? [];
-    const code = /^\d{8}$/m.exec(text)?.[0];
-    return {
-      name,
-      to: to.value[0].address,
-      subject,
-      text,
-      html,
-      headerLines,
-      link,
-      token,
-      code,
-    };
-  }
+  const parse = async (name) => ({ name, ...(await parseMail(await readFile(join(folder, name)))) });
 
   /** Every mail to an address, oldest first. */
   return async function mailTo(address) {

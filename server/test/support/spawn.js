@@ -1,10 +1,15 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import { testSettings } from './settings.js';
 import { until } from './wait.js';
 
 export const COMMAND = fileURLToPath(new URL('../../bin/shared-compliance.js', import.meta.url));
+
+/** Runs an operator command with a server's settings, and resolves to what it printed. */
+export const runCommand = async (env, ...args) =>
+  (await promisify(execFile)(process.execPath, [COMMAND, ...args], { env })).stdout;
 
 const children = new Set();
 process.on('exit', () => children.forEach((child) => child.kill('SIGKILL')));
@@ -13,9 +18,9 @@ process.on('exit', () => children.forEach((child) => child.kill('SIGKILL')));
  * The real server as a child process. To restart it on the same data and port, pass the `env` it returns.
  * `stop('SIGKILL')` is a crash.
  */
-export async function spawnServer({ env: given, args = [] } = {}) {
+export async function spawnServer({ env: given, args = [], command = COMMAND } = {}) {
   const env = await testSettings(given);
-  const child = spawn(process.execPath, [COMMAND, 'start', ...args], {
+  const child = spawn(process.execPath, [command, 'start', ...args], {
     env: { PATH: process.env.PATH, ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });

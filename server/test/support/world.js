@@ -19,9 +19,7 @@ function formOf({ file, fileName = 'upload.pdf', ...fields }) {
  * Sets scenes on a running server through its HTTP API alone. Arguments and results are plain data.
  * @param {{ url: string, dataDir: string, operatorToken: string }} server
  */
-export function createWorld({ url, dataDir, operatorToken }) {
-  const mailTo = openOutbox(dataDir);
-
+export function createWorld({ url, dataDir, operatorToken, mailTo = openOutbox(dataDir) }) {
   /** Resolves to `{status, headers, body}` whatever the status. The body is parsed JSON, or else a Buffer. */
   async function request(method, path, { token, body, form, headers } = {}) {
     const response = await fetch(url + path, {

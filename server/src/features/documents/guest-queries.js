@@ -10,7 +10,8 @@ import sql from 'sql-template-tag';
 
 /**
  * @param {Database} db @param {Credential} credential @param {string} companyId @param {number} limit @param {Position} [from]
- * @returns {Promise<Position & { items: string | null, removedIds: string | null, hasMore: boolean, reset: boolean }>}
+ * @returns {Promise<Position & { items: string | null, removedIds: string | null, hasMore: boolean, reset: boolean,
+ *   justJoined: boolean | null }>}
  */
 export const syncPage = (db, credential, companyId, limit, from) =>
   db.callAs(
@@ -22,7 +23,7 @@ export const syncPage = (db, credential, companyId, limit, from) =>
 
 /**
  * @param {Database} db @param {Credential} credential @param {string} documentId @param {number} [version]
- * @returns {Promise<{ userId: string, version: number, readAt: string }>}
+ * @returns {Promise<{ userId: string, version: number, readAt: string, changedCompanyId: string | null }>}
  */
 export const markRead = (db, credential, documentId, version) =>
   db.callAs(credential, (entrance) => sql`select * from mark_read(${entrance}, ${documentId}, ${version})`);

@@ -14,7 +14,7 @@ import * as queries from './guest-queries.js';
  * @param {string} companyId
  * @param {{ since?: string, limit: number }} query
  */
-export async function changesSince({ db }, credential, companyId, { since, limit }) {
+export async function changesSince({ db, live }, credential, companyId, { since, limit }) {
   const page = await queries.syncPage(
     db,
     credential,
@@ -22,15 +22,17 @@ export async function changesSince({ db }, credential, companyId, { since, limit
     limit,
     since ? readCursor(since) : undefined,
   );
+  if (page.justJoined) live.nudgeHosts(companyId, 'customers');
   const lists = `"items":[${page.items ?? ''}],"removedIds":[${page.removedIds ?? ''}]`;
   return `{${lists},"cursor":"${writeCursor(page)}","hasMore":${page.hasMore},"reset":${page.reset}}`;
 }
 
 /** @param {Context} ctx @param {Credential} credential @param {string} documentId @param {number} [version] */
-export const recordRead = async ({ db }, credential, documentId, version) => ({
-  documentId,
-  ...(await queries.markRead(db, credential, documentId, version)),
-});
+export async function recordRead({ db, live }, credential, documentId, version) {
+  const { changedCompanyId, ...read } = await queries.markRead(db, credential, documentId, version);
+  if (changedCompanyId) live.nudgeHosts(changedCompanyId, 'documents');
+  return { documentId, ...read };
+}
 
 /**
  * The caller's delivery of a document. One never sent to them is refused like one that does not exist.
