@@ -20,4 +20,14 @@ export const cases = {
   'GET /host/companies/:id/threads/unanswered': { request: ofCompany },
   'GET /host/threads/:id': { request: ofThread },
   'POST /host/threads/:id/answered': { request: (scene) => ({ ...ofThread(scene), body: { seq: 1 } }) },
+
+  'POST /devices': { own: true, request: () => ({ body: { pushToken: 'isolation' } }) },
+  'DELETE /devices': { own: true },
+  'GET /companies/:id/mail-preference': { request: ofCompany, colleagues: true },
+  'PUT /companies/:id/mail-preference': {
+    request: (scene) => ({ ...ofCompany(scene), body: { enabled: true } }),
+    colleagues: true,
+  },
+  'GET /unsubscribe/:id': 'public',
+  'POST /unsubscribe/:id': 'public',
 };

@@ -1,0 +1,65 @@
+import sql, { raw } from 'sql-template-tag';
+
+/**
+ * @import { Sql } from 'sql-template-tag'
+ * @import { Tx } from '../../db/database.js'
+ * @typedef {{ id: string, companyId: string, displayName: string }} Held
+ * @typedef {{ id: string, email: string }} Person
+ */
+
+const ERASED = '[erased]';
+
+/** Revoked ones too, and those that the person never took up. @param {Tx} tx @param {string} email @returns {Promise<Held[]>} */
+export const selectMemberships = (tx, email) =>
+  tx.rows(
+    sql`select id, company_id, display_name from memberships where invited_email = ${email} order by id`,
+  );
+
+/** Matches any of the texts, but not inside a longer word. @param {string[]} texts */
+const anyOf = (texts) =>
+  `(?<![A-Za-z0-9])(${texts.map((text) => text.replace(/[!-/:-@[-`{-~]/g, '\\$&')).join('|')})(?![A-Za-z0-9])`;
+
+/** A name such as Will or Mark is also a word, so in what others wrote it is left alone. @param {string} name */
+const isDistinctive = (name) => !/^(\p{Script=Latin}+|.)$/u.test(name);
+
+/** @param {Tx} tx @param {string} table @param {string} column @param {Sql} rows @param {string[]} texts */
+const redact = (tx, table, column, rows, texts) =>
+  tx.rows(sql`
+    update ${raw(table)} set ${raw(column)} = regexp_replace(${raw(column)}, ${anyOf(texts)}, ${ERASED}, 'gi')
+    where ${rows} and ${raw(column)} ~* ${anyOf(texts)}`);
+
+/**
+ * Their own thread goes whole. What they wrote as a host stays with the customer, under the company's name.
+ * @param {Tx} tx @param {Person} person @param {Held} membership @param {string[]} mentions
+ */
+async function eraseFromMessages(tx, person, { id, companyId, displayName }, mentions) {
+  await tx.rows(sql`delete from threads where membership_id = ${id}`);
+  const inCompany = sql`membership_id in (select membership_id from threads where company_id = ${companyId})`;
+  const byThem = sql`${inCompany} and sender_id = ${person.id}`;
+  await tx.rows(sql`
+    update threads set revision = revision + 1 where company_id = ${companyId} and exists (
+      select from messages m
+      where m.membership_id = threads.membership_id and (sender_id = ${person.id} or body ~* ${anyOf(mentions)}))`);
+  await tx.rows(
+    sql`update messages set sender_name = (select name from companies where id = ${companyId}) where ${byThem}`,
+  );
+  await redact(tx, 'messages', 'body', inCompany, mentions);
+  await redact(tx, 'messages', 'body', byThem, [displayName]);
+}
+
+/** The membership stays, without a name, for history to refer to. @param {Tx} tx @param {Person} person @param {Held} membership */
+export async function eraseFromCompany(tx, person, membership) {
+  const { id, displayName } = membership;
+  const mentions = [person.email, ...[displayName].filter(isDistinctive)];
+  await eraseFromMessages(tx, person, membership, mentions);
+  await tx.rows(sql`delete from mail_preferences where membership_id = ${id}`);
+  await tx.rows(
+    sql`update memberships set invited_email = '', display_name = '', language = null where id = ${id}`,
+  );
+}
+
+/** Sessions, devices and the deletion request go with the user. @param {Tx} tx @param {Person} person */
+export async function eraseUser(tx, person) {
+  await tx.rows(sql`delete from sign_in_challenges where email = ${person.email}`);
+  await tx.rows(sql`delete from users where id = ${person.id}`);
+}
