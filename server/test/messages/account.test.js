@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { dateIn } from '@shared-compliance/contract/time-zone';
 import { openChat, say, wholeThread } from '../support/chat.js';
 import { settleNotices } from '../support/notices.js';
 import { startTestServer } from '../support/server.js';
@@ -10,6 +12,8 @@ const server = await startTestServer();
 after(() => server.close());
 const { world } = server;
 const DAY_SECONDS = 24 * 3600;
+// Far from midnight, for the test that arms a pass.
+server.clock.set(new Date().setUTCHours(24 + 9, 0));
 
 const ask = ({ token }) => world.request('POST', '/account/delete-request', { token });
 const requests = async (company) =>
@@ -100,9 +104,27 @@ test('after erasure no table holds the name or address, and history keeps the or
   await say(world, guest.token, guest, 'Regards, Zenobia');
   await say(world, a.hostToken, guest, 'Dear Ms Quillfeather');
   await say(world, colleague.token, colleague, `Ask ${person.displayName}, ${person.email.toUpperCase()}.`);
+  for (const { token } of [guest, colleague]) {
+    const body = {
+      clientId: randomUUID(),
+      type: 'inspection',
+      title: `For ${person.displayName}`,
+      note: person.email,
+    };
+    await world.call('POST', `/companies/${a.id}/requests`, { token, body });
+  }
+  const visit = await world.asHost(a, 'POST', `/host/companies/${a.id}/visits`, {
+    siteName: 'Mill',
+    siteLat: 50,
+    siteLng: 8,
+    visitDate: dateIn(a.timeZone, server.clock.now()),
+    membershipIds: [guest.id],
+    stops: [{ time: '09:00', title: 'Welcome', notes: `Meet\n${person.displayName}` }],
+  });
+  await world.call('POST', `/visits/${visit.id}/pass`, guest);
   await world.requestSignIn(person.email);
   await settleNotices(server);
-  assert.ok((await tablesWith('Zenobia', 'quillfeather')).length >= 4);
+  assert.ok((await tablesWith('Zenobia', 'quillfeather')).length >= 6);
 
   await ask(guest);
   await confirm(a, guest);

@@ -112,6 +112,29 @@ test('an ended pass and a revocation are pushed at once and silently, and nothin
   }
 });
 
+test('a visit is pushed when planned, and one cancelled before it was told of is pushed as cancelled', async () => {
+  const guest = await guestWithPhone();
+  const plan = () =>
+    world.asHost(company, 'POST', `/host/companies/${company.id}/visits`, {
+      siteName: 'Mill',
+      siteLat: 50,
+      siteLng: 8,
+      visitDate: new Date(nowMs + 7 * 86_400_000).toISOString().slice(0, 10),
+      membershipIds: [guest.id],
+    });
+  const kept = await plan();
+  await settle();
+  await world.asHost(company, 'POST', `/host/visits/${(await plan()).id}/cancel`);
+  await settle();
+  assert.deepEqual(
+    fcm.to(guest.phone).map(({ notification, data }) => [notification.body, data.kind, data.visitId]),
+    [
+      ['A visit was planned or changed', 'visits', kept.id],
+      ['A visit was cancelled', 'visits', undefined],
+    ],
+  );
+});
+
 test("scenario: guest A signs out and guest B signs in on the same phone; nothing of A's is pushed", async () => {
   const [a, b] = [await guestWithPhone(), await world.addGuest(company)];
   await tell(a);

@@ -20,13 +20,31 @@ const anyOf = (texts) =>
   `(?<![A-Za-z0-9])(${texts.map((text) => text.replace(/[!-/:-@[-`{-~]/g, '\\$&')).join('|')})(?![A-Za-z0-9])`;
 
 /** A name such as Will or Mark is also a word, so in what others wrote it is left alone. @param {string} name */
-const isDistinctive = (name) => !/^(\p{Script=Latin}+|.)$/u.test(name);
+const isDistinctive = (name) => /\p{L}.*\p{L}/u.test(name) && !/^\p{Script=Latin}+$/u.test(name);
 
 /** @param {Tx} tx @param {string} table @param {string} column @param {Sql} rows @param {string[]} texts */
 const redact = (tx, table, column, rows, texts) =>
   tx.rows(sql`
     update ${raw(table)} set ${raw(column)} = regexp_replace(${raw(column)}, ${anyOf(texts)}, ${ERASED}, 'gi')
     where ${rows} and ${raw(column)} ~* ${anyOf(texts)}`);
+
+/** Only strings change, so that no name can break the JSON. @param {Tx} tx @param {string} table @param {string} column @param {string} companyId @param {string[]} texts */
+async function redactJson(tx, table, column, companyId, texts) {
+  const pattern = new RegExp(anyOf(texts), 'gi');
+  const rows = await tx.rows(
+    sql`select id, ${raw(column)} as json from ${raw(table)} where company_id = ${companyId}`,
+  );
+  for (const { id, json } of rows) {
+    const before = JSON.stringify(json);
+    const after = JSON.stringify(json, (_, value) =>
+      typeof value === 'string' ? value.replace(pattern, ERASED) : value,
+    );
+    if (after === before) continue;
+    await tx.rows(
+      sql`update ${raw(table)} set ${raw(column)} = ${after} where id = ${id} and ${raw(column)} = ${before}`,
+    );
+  }
+}
 
 /**
  * Their own thread goes whole. What they wrote as a host stays with the customer, under the company's name.
@@ -49,9 +67,16 @@ async function eraseFromMessages(tx, person, { id, companyId, displayName }, men
 
 /** The membership stays, without a name, for history to refer to. @param {Tx} tx @param {Person} person @param {Held} membership */
 export async function eraseFromCompany(tx, person, membership) {
-  const { id, displayName } = membership;
+  const { id, companyId, displayName } = membership;
   const mentions = [person.email, ...[displayName].filter(isDistinctive)];
   await eraseFromMessages(tx, person, membership, mentions);
+  await tx.rows(sql`delete from document_requests where membership_id = ${id}`);
+  for (const column of ['title', 'note', 'decline_reason']) {
+    await redact(tx, 'document_requests', column, sql`company_id = ${companyId}`, mentions);
+  }
+  await redactJson(tx, 'visits', 'plan', companyId, mentions);
+  await redactJson(tx, 'visits', 'site', companyId, mentions);
+  await redactJson(tx, 'sites', 'site', companyId, mentions);
   await tx.rows(sql`delete from mail_preferences where membership_id = ${id}`);
   await tx.rows(
     sql`update memberships set invited_email = '', display_name = '', language = null where id = ${id}`,
