@@ -128,7 +128,7 @@ create table devices (
   session_id uuid primary key references sessions on delete cascade,
   push_token text not null unique
 );
-call protect('devices', 'select (session_id), delete');
+call protect('devices', 'select, delete');
 create policy self on devices using (session_id = (select caller_session_id()));
 
 -- A token has one holder, so this reaches past the policies to take it from the last.
@@ -149,7 +149,7 @@ create table mail_preferences (
   primary key (membership_id, company_id),
   foreign key (company_id, membership_id) references memberships (company_id, id)
 );
-call protect('mail_preferences', 'select (membership_id, company_id, enabled), insert, update (enabled)');
+call protect('mail_preferences', 'select, insert, update (enabled)');
 create policy own on mail_preferences using (membership_id in (
   select id from memberships where user_id = (select caller_user_id())));
 
