@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { readdirSync, readFileSync } from 'node:fs';
-import { request as httpRequest } from 'node:http';
+import { Agent, request as httpRequest } from 'node:http';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { PDF_MAX_BYTES } from '@shared-compliance/contract/limits';
@@ -103,6 +104,22 @@ test('a file of undeclared length is refused once it passes the limit', () =>
 
 test('a form that ends early is refused', () =>
   assertRefused(() => rawUpload({}, (request) => request.end()), 400, { field: 'body' }));
+
+test('a refusal in the middle of an upload leaves its connection usable', async (t) => {
+  const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+  t.after(() => agent.destroy());
+  const part = (name) =>
+    `--b\r\nContent-Disposition: form-data; name="${name}"; filename="a.pdf"\r\n\r\n${'x'.repeat(2e6)}\r\n`;
+  const headers = {
+    authorization: `Bearer ${company.hostToken}`,
+    'content-type': 'multipart/form-data; boundary=b',
+  };
+  for (let attempt = 0; attempt < 2; attempt++) {
+    const request = httpRequest(server.url + PUBLISH, { method: 'POST', agent, headers });
+    const [response] = await once(request.end(`${part('file')}${part('another')}--b--\r\n`), 'response');
+    assert.equal(response.resume().statusCode, 400);
+  }
+});
 
 test('an upload that is broken off leaves nothing behind', async () => {
   const before = await stored();

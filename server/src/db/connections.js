@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import pg from 'pg';
 import { OperatorError } from '../operator-error.js';
 
@@ -28,12 +27,12 @@ async function openPools({ databaseUrl, dataDir }) {
     await request.query('select').catch((error) => {
       throw new OperatorError(`DATABASE_URL cannot be opened: ${error.message || error.code}`);
     });
-    return { request, owner: new pg.Pool({ ...settings, max: 5 }), closeEngine: undefined };
+    return { request, owner: new pg.Pool({ ...settings, max: 5 }), embedded: undefined };
   }
   const { openEmbedded } = await import('./embedded.js');
   const embedded = await openEmbedded(dataDir);
   const pool = new pg.Pool({ ...embedded.poolConfig, types });
-  return { request: pool, owner: pool, closeEngine: embedded.close };
+  return { request: pool, owner: pool, embedded };
 }
 
 /**
@@ -43,7 +42,7 @@ async function openPools({ databaseUrl, dataDir }) {
  * @param {(error: Error) => void} onIdleError
  */
 export async function openConnections(config, onIdleError) {
-  const { closeEngine, ...pools } = await openPools(config);
+  const { embedded, ...pools } = await openPools(config);
   const distinctPools = [...new Set(Object.values(pools))];
   for (const pool of distinctPools) {
     pool.on('error', onIdleError);
@@ -60,10 +59,9 @@ export async function openConnections(config, onIdleError) {
      * @param {(client: pg.PoolClient) => Promise<T>} work
      */
     async use(role, work) {
-      // The embedded engine never waits for I/O, so a run of batches would starve every other request.
-      if (closeEngine) await setImmediate();
       const client = await pools[role].connect();
       try {
+        if (embedded) await embedded.prepare(client);
         if (roles.get(client) !== role) {
           await client.query(TAKE_ROLE[role]);
           roles.set(client, role);
@@ -76,7 +74,7 @@ export async function openConnections(config, onIdleError) {
 
     async close() {
       await Promise.all(distinctPools.map((pool) => pool.end()));
-      await closeEngine?.();
+      await embedded?.close();
     },
   };
 }

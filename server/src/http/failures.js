@@ -29,7 +29,8 @@ export function refusalFor(error) {
     return new Refusal('unsupported_media_type', 'This call does not take that Content-Type.');
   if (statusCode && statusCode >= 400 && statusCode < 500)
     return new Refusal('invalid_request', message, 'body');
-  if (['ENOSPC', 'EDQUOT', '53100'].includes(code)) {
+  // The last is a read-only database, which is what the embedded one and most managed ones become when full.
+  if (['ENOSPC', 'EDQUOT', '53100', '25006'].includes(code)) {
     return new Refusal('storage_full', 'The server is out of disk space. Nothing was saved.');
   }
   if (OUTAGE_CODES.test(code) || OUTAGE_MESSAGES.test(message)) {

@@ -60,6 +60,8 @@ async function readParts(request, path, maxBytes) {
         fields.set(part.fieldname, typeof part.value === 'string' ? part.value : JSON.stringify(part.value));
     }
   } catch (error) {
+    // Unread, the rest of the body would block the connection's next request, and a browser would miss the refusal.
+    request.raw.unpipe().resume();
     if (error instanceof Refusal || 'syscall' in /** @type {Error} */ (error)) throw error;
     throw new Refusal('invalid_request', 'body must be a complete multipart form with one file', 'body');
   }
