@@ -14,10 +14,14 @@ export { selectOrganisations } from './organisation-queries.js';
  * @import { Tx } from '../../db/database.js'
  */
 
-/** @param {Tx} tx @param {string} companyId @param {queries.CustomerQuery} query */
-export async function list(tx, companyId, query) {
-  const page = await queries.selectCustomers(tx, companyId, query);
-  const counts = await queries.countCustomers(tx, companyId, query);
+/**
+ * The page and the counts each read every customer, so guests are served in between.
+ * @param {import('../documents/delivery-service.js').Transact} transact
+ * @param {string} companyId @param {queries.CustomerQuery} query
+ */
+export async function list(transact, companyId, query) {
+  const page = await transact((tx) => queries.selectCustomers(tx, companyId, query));
+  const counts = await transact((tx) => queries.countCustomers(tx, companyId, query));
   const total = query.status === 'current' ? counts.invited + counts.active : counts[query.status];
   return { ...page, counts, total };
 }
