@@ -35,6 +35,10 @@ begin
   raise exception using errcode = 'SC001', message = message, detail = code;
 end $$;
 
+-- Reads skip their bookkeeping while a full disk keeps the database read-only, so that they still work.
+create function can_write() returns boolean language sql stable
+  return not current_setting('transaction_read_only')::boolean;
+
 create function iso(moment timestamptz) returns text language sql stable
   return to_char(moment at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
 
@@ -196,12 +200,12 @@ begin
     perform refuse('forbidden', format('This call needs a %s session.', p_scope));
   end if;
 
-  if s.newly_invited then
+  if s.newly_invited and can_write() then
     update memberships set status = 'active', user_id = s.user_id
     where id = any (s.membership_ids) and status = 'invited';
   end if;
   -- Sliding the expiry once a day keeps reads from writing.
-  if s.last_used_at is null or s.last_used_at < p_now - interval '1 day' then
+  if (s.last_used_at is null or s.last_used_at < p_now - interval '1 day') and can_write() then
     update sessions set last_used_at = p_now,
       expires_at = case when user_id is null then expires_at else p_now + make_interval(days => p_idle_days) end
     where id = (select id from sessions where id = s.id for no key update skip locked);
@@ -363,7 +367,7 @@ begin
   select * into feed from feeds where membership_id = mine;
   if not found then
     perform refuse('company_not_found', 'You have no active invitation from this company.');
-  elsif feed.joined_at is null then
+  elsif feed.joined_at is null and can_write() then
     update feeds set joined_at = p_now where membership_id = mine;
     just_joined := true;
   end if;

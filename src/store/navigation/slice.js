@@ -6,7 +6,7 @@ import { createSlice } from '@reduxjs/toolkit';
  * A place that something outside the screens, such as a notification, wants shown.
  *
  * @typedef {{ companyId: string } & (
- *   | { screen: 'Documents' | 'Visits' | 'Messages', params?: undefined }
+ *   | { screen: 'Documents' | 'Visits' | 'Messages' | 'Requests', params?: undefined }
  *   | { screen: 'Document', params: { documentId: string } }
  *   | { screen: 'Visit', params: { visitId: string } }
  * )} NavigationRequest
