@@ -12,6 +12,7 @@ export { IconButton } from './IconButton';
 export { IndexTabs } from './IndexTabs';
 export { Input } from './Input';
 export { useFormat, useT } from './intl';
+export { OrderedCell } from './OrderedCell';
 export { ProgressBar } from './ProgressBar';
 export { Record, RecordGrid } from './Record';
 export { Row } from './Row';

@@ -9,6 +9,7 @@ import {
   IndexTabs,
   LoadingState,
   makeStyles,
+  OrderedCell,
   SearchBox,
   space,
   useT,
@@ -104,6 +105,7 @@ export function DocumentList({ companyId, timeZone, selectedId, refresh, onOpen 
           data={documents}
           renderItem={renderItem}
           keyExtractor={keyOf}
+          CellRendererComponent={OrderedCell}
           maintainVisibleContentPosition={SHOW_NEW_ROWS}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
