@@ -12,12 +12,14 @@ const REASONS = {
 /** The catalogue key that explains a failed outcome's code. @param {string} code */
 export const reasonFor = (code) => REASONS[code] ?? 'common.failed';
 
-/** Gives a function that shows why an outcome failed, or the `done` message if it did not. */
+/**
+ * Gives a function that shows why an outcome failed, or the `done` message if it did not.
+ * @returns {(outcome: import('../../store/types').Outcome<unknown>, done?: string) => void}
+ */
 export function useOutcomeToast() {
   const t = useT();
   const toast = useToast();
   return useCallback(
-    /** @type {(outcome: import('../../store/types').Outcome<unknown>, done?: string) => void} */
     (outcome, done) => {
       if (outcome.ok && done) toast(done);
       if (!outcome.ok && outcome.code !== 'dropped') toast(t(reasonFor(outcome.code)), 'danger');

@@ -11,12 +11,14 @@ export const useAppNavigation = () => /** @type {Navigation} */ (/** @type {unkn
 /** The params of the screen that calls it. They may come from a typed address, so any can be missing. */
 export const useParams = () => /** @type {Params} */ (useRoute().params ?? {});
 
-/** Gives a function that shows a tab or a screen of the open company, by name. */
+/**
+ * Gives a function that shows a tab or a screen of the open company, by name.
+ * @returns {(name: string, params?: Params) => void}
+ */
 export function useGo() {
   const navigation = useAppNavigation();
   const features = useContext(FeaturesContext);
   return useCallback(
-    /** @type {(name: string, params?: Params) => void} */
     (name, params) =>
       features.some(({ tab }) => tab?.name === name)
         ? navigation.navigate('Tabs', { screen: name, params }, { pop: true })
