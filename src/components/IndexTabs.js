@@ -12,16 +12,21 @@ import { Touchable } from './Touchable';
  *   selected: Key,
  *   onSelect: (key: Key) => void,
  *   trailing?: import('react').ReactNode,
- * }} props
+ *   wrap?: boolean,
+ * }} props `wrap` stacks the tabs that do not fit, since a mouse cannot swipe to them.
  */
-export function IndexTabs({ label, tabs, selected, onSelect, trailing }) {
+export function IndexTabs({ label, tabs, selected, onSelect, trailing, wrap }) {
   const { tones } = useTheme();
   const styles = useStyles();
   return (
     <View style={styles.strip}>
       <View style={styles.edge} />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-        <View role="tablist" aria-label={label} style={styles.tabs}>
+      <ScrollView
+        horizontal={!wrap}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View role="tablist" aria-label={label} style={[styles.tabs, wrap && styles.wrapped]}>
           {tabs.map(({ key, label: name, tone = 'accent', count }) => {
             const chosen = key === selected;
             return (
@@ -55,7 +60,8 @@ const useStyles = makeStyles(({ colors }) => ({
   strip: { flexDirection: 'row', alignItems: 'flex-end' },
   trailing: { maxWidth: '55%', paddingRight: space.xs },
   edge: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 1, backgroundColor: colors.rule },
-  tabs: { flexDirection: 'row', gap: space.xs, paddingHorizontal: space.lg },
+  tabs: { flexDirection: 'row', columnGap: space.xs, paddingHorizontal: space.lg },
+  wrapped: { flexWrap: 'wrap' },
   tab: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,6 +5,9 @@ import { useT } from './intl';
 import { Text } from './Text';
 import { makeStyles, space } from './theme';
 
+/** The spine never scrolls away, so like a system bar it grows less than the content. */
+const MAX_SCALE = 1.3;
+
 /**
  * @typedef {object} SpineProps
  * @property {string} title
@@ -32,11 +35,17 @@ export function Spine({ title, overline, onBack, leading, actions }) {
         )}
         <View style={styles.names}>
           {Boolean(overline) && (
-            <Text variant="label" color="onSpineMuted" numberOfLines={1}>
+            <Text variant="label" color="onSpineMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_SCALE}>
               {overline}
             </Text>
           )}
-          <Text variant={onBack ? 'heading' : 'title'} color="onSpine" level={1} numberOfLines={2}>
+          <Text
+            variant={onBack ? 'heading' : 'title'}
+            color="onSpine"
+            level={1}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_SCALE}
+          >
             {title}
           </Text>
         </View>

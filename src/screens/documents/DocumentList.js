@@ -15,7 +15,7 @@ import {
   useT,
 } from '../../components';
 import { useDocumentList } from '../../store/documents/hooks';
-import { useSlot } from '../shared';
+import { useSlot, useWide } from '../shared';
 import { DocumentRow } from './DocumentRow';
 import { SaveAll } from './SaveAll';
 import { useToday } from './useToday';
@@ -41,6 +41,7 @@ const SHOW_NEW_ROWS = { disabled: true };
 export function DocumentList({ companyId, timeZone, selectedId, refresh, onOpen }) {
   const t = useT();
   const styles = useStyles();
+  const isWide = useWide();
   const today = useToday(timeZone);
   const entries = useSlot('documentsEntry')({});
   const [chip, setChip] = useState(/** @type {DocumentType | 'all'} */ ('all'));
@@ -98,6 +99,7 @@ export function DocumentList({ companyId, timeZone, selectedId, refresh, onOpen 
         ]}
         selected={chip}
         onSelect={setChip}
+        wrap={isWide}
       />
       <View style={styles.sheet}>
         <FlashList

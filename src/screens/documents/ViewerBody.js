@@ -87,7 +87,7 @@ export function ViewerBody({ opened, isEarlier }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   // Large text scrolls here, and leaves room for the pages.
-  top: { flexGrow: 0, flexShrink: 0, maxHeight: '50%', backgroundColor: colors.sheet },
+  top: { flexGrow: 0, flexShrink: 0, maxHeight: '45%', backgroundColor: colors.sheet },
   header: {
     gap: space.sm,
     paddingHorizontal: space.lg,
