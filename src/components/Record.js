@@ -37,7 +37,9 @@ export function RecordGrid({ records, ...look }) {
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(2 * COLUMN_MIN_WIDTH);
   const shown = records.flatMap(({ value, ...record }) => (value ? { ...record, value } : []));
-  const columns = Math.max(1, Math.min(shown.length, Math.floor(width / (COLUMN_MIN_WIDTH * fontScale))));
+  const fitting = Math.max(1, Math.floor(width / (COLUMN_MIN_WIDTH * fontScale)));
+  // Four facts make two rows of two, rather than three and one.
+  const columns = Math.ceil(shown.length / Math.ceil(shown.length / fitting));
   return (
     <View
       style={styles.grid}

@@ -52,7 +52,7 @@ export function PdfReader({ uri, title, onError, aboveTabs }) {
         }}
       />
       {place === 'loading' ? (
-        <View style={StyleSheet.absoluteFill}>
+        <View style={[StyleSheet.absoluteFill, styles.cover]}>
           <LoadingState />
         </View>
       ) : (
@@ -85,6 +85,7 @@ export function PdfReader({ uri, title, onError, aboveTabs }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   reader: { flex: 1 },
+  cover: { backgroundColor: colors.ground },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

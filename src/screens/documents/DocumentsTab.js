@@ -2,6 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { View } from 'react-native';
 import { EmptyState, makeStyles, useT } from '../../components';
+import { selectDocuments } from '../../store/documents/selectors';
+import { useAppSelector } from '../../store/hooks';
 import {
   CompanyScreen,
   useAppNavigation,
@@ -21,6 +23,8 @@ export function DocumentsTab() {
   const { companyId, company } = useMembership();
   const isWide = useWide();
   const { open } = useParams();
+  const hasDocuments = useAppSelector((state) => selectDocuments(state, companyId).length > 0);
+  const isSplit = isWide && (hasDocuments || Boolean(open));
   const refresh = useRefresh();
   const actions = useSlot('documentsActions');
 
@@ -50,7 +54,7 @@ export function DocumentsTab() {
       }
     >
       <View style={styles.panes}>
-        <View style={isWide ? styles.list : styles.fill}>
+        <View style={isSplit ? styles.list : styles.fill}>
           <DocumentList
             companyId={companyId}
             timeZone={company.timeZone}
@@ -59,7 +63,7 @@ export function DocumentsTab() {
             onOpen={onOpen}
           />
         </View>
-        {isWide && (
+        {isSplit && (
           <View style={styles.fill}>
             {open ? (
               <DocumentPane
