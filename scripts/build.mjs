@@ -12,6 +12,7 @@ const BUILDS = [
     sources: [
       'index.js',
       'app.config.js',
+      'babel.config.js',
       'metro.config.js',
       'src',
       'locales',

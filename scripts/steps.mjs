@@ -16,7 +16,8 @@ export function run(command, args, env = {}) {
   const { status, error } = spawnSync(command, args, {
     cwd: ROOT,
     stdio: 'inherit',
-    env: { ...process.env, ...env },
+    // An npm started by another inherits its flags, as under `npm install -g` and `npm pack --dry-run`.
+    env: { ...process.env, npm_config_global: 'false', npm_config_dry_run: 'false', ...env },
     // npm and npx are batch files on Windows.
     shell: process.platform === 'win32' && command.startsWith('np'),
   });
