@@ -78,6 +78,3 @@ export const exportEvidence = route({
   query: z.object({ asOf: z.optional(AsOf), language: z.optional(Language) }),
   produces: 'application/zip',
 });
-
-/** @param {string} asOf YYYY-MM-DD */
-export const bundleFileName = (asOf) => `evidence-${asOf}.zip`;

@@ -20,7 +20,7 @@ export const NewRequest = z.object({
   /** The caller's document that this would renew. */
   renewsId: z.optional(Id),
   /** Chosen by the caller, so that sending the same request again does not make a second one. */
-  clientId: z.optional(Id),
+  clientId: z.optional(line(64)),
 });
 /** @typedef {z.infer<typeof NewRequest>} NewRequest */
 

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { VersionNumber } from './documents.js';
+import { DocumentFacts, VersionNumber } from './documents.js';
 import { Id, listOf, Sha256, Timestamp } from './fields.js';
 import { route } from './route.js';
 
@@ -11,6 +11,14 @@ export const VersionFacts = z.object({
   publishedAt: Timestamp,
   /** Why it replaced the version before. The first has none. */
   reason: z.nullable(z.string()),
+  details: z.pick(DocumentFacts, {
+    reference: true,
+    product: true,
+    lot: true,
+    language: true,
+    assessor: true,
+    validUntil: true,
+  }),
 });
 
 /** A version that was sent to one guest, and when they first opened and acknowledged it. */

@@ -47,7 +47,7 @@ create table document_requests (
   id uuid primary key default gen_random_uuid(),
   company_id uuid not null,
   membership_id uuid not null,
-  client_id uuid,
+  client_id text,
   type text not null,
   title text not null,
   note text not null,

@@ -28,7 +28,6 @@ export const publishVersion = route({
 });
 
 export const HostedVersion = z.extend(VersionFacts, {
-  details: Details,
   sentCount: z.number(),
   openedCount: z.number(),
   acknowledgedCount: z.number(),

@@ -1,4 +1,4 @@
-import { bundleFileName, exportEvidence, listHoldings } from '@shared-compliance/contract/evidence';
+import { exportEvidence, listHoldings } from '@shared-compliance/contract/evidence';
 import contentDisposition from 'content-disposition';
 import { bundleOf, holdingsOf } from './service.js';
 
@@ -9,7 +9,7 @@ export function evidenceRoutes({ handle }, ctx) {
     const { asOf, zip } = await bundleOf(ctx, asCaller, params.id, query);
     return reply
       .type('application/zip')
-      .header('content-disposition', contentDisposition(bundleFileName(asOf)))
+      .header('content-disposition', contentDisposition(`evidence-${asOf}.zip`))
       .send(zip);
   });
 }

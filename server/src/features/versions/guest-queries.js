@@ -1,11 +1,10 @@
 import sql from 'sql-template-tag';
 
 /**
- * @import { Details } from '@shared-compliance/contract/host/documents'
  * @import { FileCheck, SentVersion } from '@shared-compliance/contract/versions'
  * @import { Tx } from '../../db/database.js'
  * @import { Held } from '../documents/guest-queries.js'
- * @typedef {SentVersion & { documentId: string, fileKey: string, issuerName: string, details: Details,
+ * @typedef {SentVersion & { documentId: string, fileKey: string, issuerName: string,
  *   recipientOrgName: string }} SentVersionRow
  */
 

@@ -3,7 +3,7 @@ import { Readable } from 'node:stream';
 import { ZipFile } from 'yazl';
 
 /**
- * @import { Storage } from '../../../adapters/local-storage.js'
+ * @import { Storage } from '../../../adapters/storage.js'
  * @import { Contents, Pdf } from './contents.js'
  */
 
