@@ -1,6 +1,7 @@
 import { companiesFeature } from './companies/feature';
 import { connectionFeature } from './connection/feature';
 import { documentsFeature } from './documents/feature';
+import { evidenceFeature } from './evidence/feature';
 import { navigationFeature } from './navigation/slice';
 import { preferencesFeature } from './preferences/feature';
 import { sessionFeature } from './session/feature';
@@ -13,4 +14,5 @@ export const features = {
   navigation: navigationFeature,
   companies: companiesFeature,
   documents: documentsFeature,
+  evidence: evidenceFeature,
 };

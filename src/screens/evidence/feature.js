@@ -1,2 +1,31 @@
+import { EarlierVersion } from './EarlierVersion';
+import { Evidence, EvidenceEntry } from './Evidence';
+import { FileCheck } from './FileCheck';
+import { HistoryPanel } from './HistoryPanel';
+import { Holdings } from './Holdings';
+import { NewRequest, RenewalAction } from './NewRequest';
+import { Requests } from './Requests';
+import { ViewerNotices } from './ViewerNotices';
+
 /** @type {import('../navigation/feature').Feature} */
-export const evidence = {};
+export const evidence = {
+  screens: [
+    { name: 'Evidence', path: 'evidence', title: 'evidence.title', component: Evidence },
+    { name: 'Holdings', path: 'evidence/held', title: 'evidence.held.title', component: Holdings },
+    { name: 'FileCheck', path: 'evidence/check', title: 'evidence.check.title', component: FileCheck },
+    { name: 'Requests', path: 'requests', title: 'evidence.requests.title', component: Requests },
+    { name: 'NewRequest', path: 'requests/new', title: 'evidence.ask.title', component: NewRequest },
+    {
+      name: 'Version',
+      path: 'documents/:documentId/versions/:version',
+      title: 'documents.one',
+      component: EarlierVersion,
+    },
+  ],
+  slots: {
+    documentsEntry: EvidenceEntry,
+    viewerNotice: ViewerNotices,
+    viewerActions: RenewalAction,
+    viewerPanel: HistoryPanel,
+  },
+};

@@ -1,0 +1,130 @@
+import { CalendarDate } from '@shared-compliance/contract/fields';
+import { FlashList } from '@shopify/flash-list';
+import { View } from 'react-native';
+import {
+  Banner,
+  COLUMN_WIDTH,
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  makeStyles,
+  Record,
+  space,
+  Text,
+  useFormat,
+  useT,
+} from '../../components';
+import { DateField } from '../../components/DateField';
+import { useHoldings, useSigningKey } from '../../store/evidence/hooks';
+import { useToday } from '../documents/useToday';
+import { CompanyScreen, reasonFor, useAppNavigation, useMembership, useParams } from '../shared';
+import { useOpenVersion } from './EarlierVersion';
+import { ExportBar } from './ExportBar';
+import { HoldingRow } from './HoldingRow';
+
+/** @param {{ companyId: string }} props */
+function AboutBundle({ companyId }) {
+  const t = useT();
+  const styles = useStyles();
+  const key = useSigningKey(companyId);
+  return (
+    <View style={styles.words}>
+      <Text variant="detail" color="muted">
+        {t('evidence.export.about')} {t('evidence.proves')}
+      </Text>
+      {key && <Record compact tabular label={t('evidence.export.key')} value={key.fingerprint} />}
+    </View>
+  );
+}
+
+export function Holdings() {
+  const t = useT();
+  const styles = useStyles();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const open = useOpenVersion();
+  const { companyId, company } = useMembership();
+  const today = useToday(company.timeZone);
+  const chosen = CalendarDate.safeParse(useParams().asOf).data;
+  const asOf = chosen && chosen < today ? chosen : undefined;
+  const { data: holdings, failure, retry } = useHoldings(companyId, asOf);
+
+  return (
+    <CompanyScreen
+      scroll={false}
+      title={t('evidence.held.title')}
+      footer={holdings && holdings.items.length > 0 && <ExportBar holdings={holdings} />}
+    >
+      <View style={styles.column}>
+        <View style={styles.date}>
+          <Text variant="label" color="muted" aria-hidden>
+            {t('evidence.held.date')}
+          </Text>
+          <DateField
+            label={t('evidence.held.date')}
+            value={asOf ?? today}
+            max={today}
+            onChange={(date) => navigation.setParams({ asOf: date })}
+          />
+        </View>
+        {holdings ? (
+          <FlashList
+            key={holdings.asOf}
+            tabIndex={0}
+            data={holdings.items}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => (
+              <HoldingRow holding={item} asOf={holdings.asOf} timeZone={company.timeZone} onOpen={open} />
+            )}
+            ListHeaderComponent={
+              <View style={styles.summary}>
+                {holdings.items.length > 0 && (
+                  <Text role="status" variant="detail" color="muted">
+                    {t('evidence.held.count', {
+                      count: holdings.items.length,
+                      date: format.calendarDate(holdings.asOf),
+                      timeZone: company.timeZone,
+                    })}
+                  </Text>
+                )}
+                {holdings.takenBack > 0 && (
+                  <Banner
+                    tone="warning"
+                    message={t('evidence.held.takenBack', { count: holdings.takenBack })}
+                  />
+                )}
+              </View>
+            }
+            ListEmptyComponent={
+              <EmptyState
+                icon="calendar"
+                title={t('evidence.held.empty')}
+                message={t('evidence.held.emptyHelp')}
+              />
+            }
+            ListFooterComponent={holdings.items.length > 0 ? <AboutBundle companyId={companyId} /> : null}
+          />
+        ) : failure ? (
+          <ErrorState title={t('evidence.held.failed')} message={t(reasonFor(failure))} onRetry={retry} />
+        ) : (
+          <LoadingState />
+        )}
+      </View>
+    </CompanyScreen>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  date: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  summary: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.md },
+  words: { gap: space.md, padding: space.lg },
+}));

@@ -1,0 +1,51 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { exportEvidence } from '@shared-compliance/contract/evidence';
+import { downloadAndShare } from '../download';
+import { exportChanged, selectEvidence } from './slice';
+
+/** @import { Holdings } from '@shared-compliance/contract/evidence' */
+/** @import { Language } from '@shared-compliance/contract/fields' */
+/** @import { Outcome, RootState, Thunk } from '../types' */
+
+/** The size of the PDFs that a bundle would hold. @param {Holdings} holdings */
+export const bundleBytes = ({ items }) =>
+  items.reduce((sum, { withdrawnAt, fileSizeBytes }) => sum + (withdrawnAt ? 0 : fileSizeBytes), 0);
+
+/** @param {string} companyId */
+export const stopExport = (companyId) => exportChanged({ companyId, exporting: null });
+
+/**
+ * Downloads the bundle of these holdings and hands it to the share sheet. It carries on if the screen is left.
+ *
+ * @param {{ companyId: string, holdings: Holdings, language: Language, name: string }} bundle
+ * @returns {Thunk<Promise<Outcome>>}
+ */
+export const exportBundle =
+  ({ companyId, holdings, language, name }) =>
+  async (dispatch, getState) => {
+    const id = nanoid();
+    const expectedBytes = bundleBytes(holdings);
+    /** @param {RootState} state */
+    const isWanted = (state) => selectEvidence(state, companyId).exporting?.id === id;
+    let lastPercent = 0;
+    dispatch(exportChanged({ companyId, exporting: { id, progress: 0 } }));
+
+    const outcome = await dispatch(
+      downloadAndShare(exportEvidence, {
+        companyId,
+        params: { id: companyId },
+        query: { asOf: holdings.asOf, language },
+        name,
+        extension: 'zip',
+        isWanted,
+        onProgress(receivedBytes) {
+          const percent = Math.min(100, Math.floor((100 * receivedBytes) / expectedBytes));
+          if (percent <= lastPercent || !isWanted(getState())) return;
+          lastPercent = percent;
+          dispatch(exportChanged({ companyId, exporting: { id, progress: percent / 100 } }));
+        },
+      }),
+    );
+    if (isWanted(getState())) dispatch(stopExport(companyId));
+    return outcome;
+  };
