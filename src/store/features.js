@@ -1,9 +1,12 @@
+import { accountFeature } from './account/feature';
 import { companiesFeature } from './companies/feature';
 import { connectionFeature } from './connection/feature';
 import { documentsFeature } from './documents/feature';
 import { evidenceFeature } from './evidence/feature';
+import { messagesFeature } from './messages/feature';
 import { navigationFeature } from './navigation/slice';
 import { preferencesFeature } from './preferences/feature';
+import { pushFeature } from './push/feature';
 import { sessionFeature } from './session/feature';
 
 /** Every feature, under the name of its state and its stored rows. types.js says what one declares. */
@@ -15,4 +18,7 @@ export const features = {
   companies: companiesFeature,
   documents: documentsFeature,
   evidence: evidenceFeature,
+  messages: messagesFeature,
+  push: pushFeature,
+  account: accountFeature,
 };

@@ -59,6 +59,9 @@ const slice = createSlice({
       state.endReason = payload.reason;
       state.sessionsEnded += 1;
     },
+    unsentWorkDropped(state, /** @type {PayloadAction<string>} */ { payload: userId }) {
+      state.waitingUserIds = state.waitingUserIds.filter((id) => id !== userId);
+    },
     linkChanged(state, /** @type {PayloadAction<Link>} */ { payload }) {
       state.link = payload;
     },
@@ -68,5 +71,6 @@ const slice = createSlice({
   },
 });
 
-export const { startFailed, sessionStarted, sessionEnded, linkChanged, linkDismissed } = slice.actions;
+export const { startFailed, sessionStarted, sessionEnded, unsentWorkDropped, linkChanged, linkDismissed } =
+  slice.actions;
 export const sessionReducer = slice.reducer;

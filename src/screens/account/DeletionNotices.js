@@ -1,0 +1,53 @@
+import { ERASURE_DAYS } from '@shared-compliance/contract/account';
+import { useState } from 'react';
+import { Banner, Button, Dialog, Text, useFormat, useT } from '../../components';
+import { keepAccount } from '../../store/account/deletion';
+import { selectDeletion } from '../../store/account/slice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectEndReason } from '../../store/session/selectors';
+import { useOutcomeToast } from '../shared';
+
+export function useKeepAccount() {
+  const t = useT();
+  const dispatch = useAppDispatch();
+  const showOutcome = useOutcomeToast();
+  const [busy, setBusy] = useState(false);
+  async function keep() {
+    setBusy(true);
+    showOutcome(await dispatch(keepAccount()), t('account.pending.kept'));
+    setBusy(false);
+  }
+  return { keep, busy };
+}
+
+/** Offers to cancel the request, to someone who signs in before it is carried out. */
+export function DeletionOffer() {
+  const t = useT();
+  const format = useFormat();
+  const deletion = useAppSelector(selectDeletion);
+  const { keep, busy } = useKeepAccount();
+  const [isDismissed, setDismissed] = useState(false);
+  if (!deletion || isDismissed) return null;
+  const dismiss = () => setDismissed(true);
+  return (
+    <Dialog
+      title={t('account.pending.title')}
+      onClose={dismiss}
+      actions={
+        <>
+          <Button variant="quiet" label={t('account.pending.proceed')} onPress={dismiss} />
+          <Button label={t('account.pending.keep')} busy={busy} onPress={keep} />
+        </>
+      }
+    >
+      <Text color="muted">{t('account.pending.asked', { date: format.date(deletion.requestedAt) })}</Text>
+      <Text color="muted">{t('account.pending.due', { date: format.date(deletion.dueAt) })}</Text>
+    </Dialog>
+  );
+}
+
+export function DeletionRequested() {
+  const t = useT();
+  if (useAppSelector(selectEndReason) !== 'deleted') return null;
+  return <Banner tone="success" message={t('account.delete.requested', { days: ERASURE_DAYS })} />;
+}
