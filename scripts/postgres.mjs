@@ -2,7 +2,7 @@
 import { execFileSync } from 'node:child_process';
 import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -70,6 +70,7 @@ export async function startPostgres(settings = []) {
   return {
     url: `postgres://tester@127.0.0.1:${port}/tests`,
     superuserUrl,
+    pid: () => parseInt(readFileSync(join(data, 'postmaster.pid'), 'utf8')),
     start,
     stop,
     remove() {

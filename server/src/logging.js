@@ -15,6 +15,9 @@ function bugsnagClient({ bugsnag }) {
   });
 }
 
+/** Under load, one write for many lines. pino flushes what is left when the process exits. */
+const bufferedStdout = () => pino.destination({ sync: false, minLength: 4096, periodicFlush: 200 });
+
 /**
  * An error's message can quote an address, a token or a guest's text, so the log and Bugsnag get only
  * what the shared allow-list lets through.
@@ -22,7 +25,7 @@ function bugsnagClient({ bugsnag }) {
  * @param {import('./adapters/metrics.js').Metrics} metrics
  * @param {import('pino').DestinationStream} [destination]
  */
-export function createLogging(config, metrics, destination) {
+export function createLogging(config, metrics, destination = bufferedStdout()) {
   const log = pino({ level: config.logLevel, base: undefined }, destination);
   const reporter = reporterFor(bugsnagClient(config));
   return {
