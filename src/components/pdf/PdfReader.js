@@ -12,9 +12,9 @@ import { stepAbove, stepBelow } from './zoom';
 
 /**
  * A PDF's pages above a bar with the page count and zoom. Give it a `key` that changes with the file.
- * @param {{ uri: string, title: string, onError: (error: unknown) => void, aboveTabs?: boolean }} props
+ * @param {{ uri: string, title: string, onError: (error: unknown) => void }} props
  */
-export function PdfReader({ uri, title, onError, aboveTabs }) {
+export function PdfReader({ uri, title, onError }) {
   const t = useT();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -56,7 +56,7 @@ export function PdfReader({ uri, title, onError, aboveTabs }) {
           <LoadingState />
         </View>
       ) : (
-        <View style={[styles.bar, { paddingBottom: aboveTabs ? 0 : bottom }]}>
+        <View style={[styles.bar, { paddingBottom: bottom }]}>
           <Text variant="detail" color="muted" tabular style={styles.page}>
             {t('common.pdf.page', place)}
           </Text>
