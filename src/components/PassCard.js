@@ -1,0 +1,157 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useT } from './intl';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { radius, space, themes } from './theme';
+
+export const PASS_WIDTH = 440;
+
+// A guard reads it outdoors, so it is dark on white in dark mode too.
+const { colors, tones } = themes.light;
+const INK = { color: colors.ink };
+const MUTED = { color: colors.muted };
+const ON_TONE = { color: colors.paper };
+
+/** @type {Record<PassCardProps['state'], { tone: import('./theme').Tone, icon: import('./Icon').IconName }>} */
+const LOOKS = {
+  off: { tone: 'neutral', icon: 'circle' },
+  armed: { tone: 'due_diligence', icon: 'radio' },
+  arrived: { tone: 'success', icon: 'check-circle' },
+  ended: { tone: 'danger', icon: 'x-circle' },
+};
+
+const CODE_SPACING_EM = 0.06;
+const CODE_MAX_SIZE = 80;
+
+/** As large as fits on one line. Browsers cannot shrink text to fit. @param {string} code @param {number} width */
+function codeSize(code, width) {
+  const ems = [...code].reduce(
+    (sum, letter) => sum + ('MW'.includes(letter) ? 1 : 0.75) + CODE_SPACING_EM,
+    0,
+  );
+  const fontSize = Math.floor(Math.min(CODE_MAX_SIZE, width / ems));
+  return { fontSize, lineHeight: Math.ceil(fontSize * 1.15), letterSpacing: fontSize * CODE_SPACING_EM };
+}
+
+/**
+ * @typedef {object} PassCardProps
+ * @property {'off' | 'armed' | 'arrived' | 'ended'} state
+ * @property {string} name
+ * @property {string} organisation
+ * @property {string} companyName
+ * @property {string} siteName
+ * @property {string} dateText
+ * @property {string} [code] Only while the pass is live.
+ * @property {import('react').ReactNode} [clock] Something that moves, which a screenshot would not.
+ */
+
+/** The visitor pass, made to be read at arm's length. @param {PassCardProps} props */
+export function PassCard({ state, name, organisation, companyName, siteName, dateText, code, clock }) {
+  const t = useT();
+  const width = Math.min(PASS_WIDTH, useWindowDimensions().width - 2 * space.lg);
+  const { tone, icon } = LOOKS[state];
+  const band = { backgroundColor: tones[tone].text };
+  return (
+    <View>
+      <View role="status" style={[styles.tab, band]}>
+        <Icon name={icon} size={18} color="paper" />
+        <Text variant="heading" weight="bold" style={[ON_TONE, styles.shrink]}>
+          {t(`pass.state.${state}`)}
+        </Text>
+      </View>
+      <View style={styles.card}>
+        <View style={[styles.edge, band]} />
+        <View accessible style={styles.part}>
+          <Text variant="title" style={[INK, styles.name]}>
+            {name}
+          </Text>
+          <Text variant="heading" weight="regular" style={INK}>
+            {organisation}
+          </Text>
+        </View>
+
+        <View style={[styles.code, { backgroundColor: tones[tone].wash }]}>
+          {code ? (
+            <View accessible role="img" aria-label={t('pass.codeSpoken', { code: [...code].join(' ') })}>
+              <Text variant="label" style={[MUTED, styles.centred]}>
+                {t('pass.code')}
+              </Text>
+              <Text
+                variant="passCode"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                allowFontScaling={false}
+                style={[INK, styles.centred, codeSize(code, width - 2 * space.md)]}
+              >
+                {code}
+              </Text>
+            </View>
+          ) : (
+            <Text variant="title" style={[styles.centred, styles.noCode, { color: tones[tone].text }]}>
+              {t(state === 'ended' ? 'pass.notValid' : 'pass.noCode')}
+            </Text>
+          )}
+        </View>
+
+        <View style={styles.part}>
+          <View style={styles.labels}>
+            <Text variant="label" style={MUTED}>
+              {t('pass.date')}
+            </Text>
+            {clock}
+          </View>
+          <Text variant="title" tabular style={[INK, state === 'ended' && styles.struck]}>
+            {dateText}
+          </Text>
+        </View>
+        <View accessible style={[styles.part, styles.ruled]}>
+          <Text variant="label" style={MUTED}>
+            {t('pass.host')}
+          </Text>
+          <Text variant="heading" style={INK}>
+            {companyName}
+          </Text>
+          <Text style={MUTED}>{siteName}</Text>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** The running time on a pass. @param {{ time: string }} props */
+export const PassClock = ({ time }) => (
+  <Text variant="detail" weight="semibold" tabular style={MUTED}>
+    {time}
+  </Text>
+);
+
+const styles = StyleSheet.create({
+  tab: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: 2,
+    borderTopLeftRadius: radius.tab,
+    borderTopRightRadius: radius.tab,
+  },
+  shrink: { flexShrink: 1 },
+  card: {
+    backgroundColor: colors.paper,
+    borderRadius: radius.corner,
+    borderTopLeftRadius: 0,
+    overflow: 'hidden',
+  },
+  edge: { height: space.sm },
+  part: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.md },
+  ruled: { borderTopWidth: 1, borderColor: colors.rule },
+  name: { fontSize: 32, lineHeight: 38 },
+  code: { paddingHorizontal: space.md, paddingTop: space.md, paddingBottom: space.sm },
+  centred: { textAlign: 'center' },
+  noCode: { paddingTop: space.xl, paddingBottom: space.xl + space.xs },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  struck: { textDecorationLine: 'line-through' },
+});

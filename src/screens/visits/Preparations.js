@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { Icon, Row, useT, useTheme, useToast } from '../../components';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsReadyOffline } from '../../store/visits/selectors';
+import { addToCalendar, makeReadyOffline } from '../../store/visits/thunks';
+import { useMembership, useOutcomeToast } from '../shared';
+
+/** @import { Visit } from '@shared-compliance/contract/visits' */
+
+/** @param {{ visit: Visit }} props */
+export function ReadyOffline({ visit }) {
+  const t = useT();
+  const { colors } = useTheme();
+  const dispatch = useAppDispatch();
+  const showOutcome = useOutcomeToast();
+  const isReady = useAppSelector((state) => selectIsReadyOffline(state, visit));
+  const [isSaving, setSaving] = useState(false);
+  const count = visit.documentIds.length;
+
+  async function save() {
+    if (isSaving) return;
+    setSaving(true);
+    showOutcome(await dispatch(makeReadyOffline(visit)), t('visits.offline.done'));
+    setSaving(false);
+  }
+
+  return (
+    <Row
+      leading={<Icon name={isReady ? 'check-circle' : 'download'} color={isReady ? 'success' : 'accent'} />}
+      title={t(isReady ? 'visits.offline.ready' : 'visits.offline.save')}
+      detail={t(isReady ? 'visits.offline.readyHelp' : 'visits.offline.saveHelp', { count })}
+      trailing={isSaving ? <ActivityIndicator aria-hidden color={colors.accent} /> : null}
+      aria-busy={isSaving}
+      onPress={save}
+    />
+  );
+}
+
+/** @param {{ visit: Visit }} props */
+export function AddToCalendar({ visit }) {
+  const t = useT();
+  const toast = useToast();
+  const dispatch = useAppDispatch();
+  const { company } = useMembership();
+
+  async function add() {
+    const result = await dispatch(addToCalendar(visit, t('visits.eventTitle', { company: company.name })));
+    if (result !== 'opened')
+      toast(t(`visits.calendar.${result}`), result === 'downloaded' ? 'success' : 'danger');
+  }
+  return <Row icon="calendar" title={t('visits.addToCalendar')} trailing={null} onPress={add} />;
+}
