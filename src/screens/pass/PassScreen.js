@@ -79,6 +79,6 @@ function Pass({ visit }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   ground: { backgroundColor: colors.spine },
-  content: { flexGrow: 1, justifyContent: 'center', padding: space.lg, paddingTop: space.sm },
+  content: { padding: space.lg },
   column: { width: '100%', maxWidth: PASS_WIDTH, alignSelf: 'center', gap: space.lg },
 }));

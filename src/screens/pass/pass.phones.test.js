@@ -7,8 +7,8 @@ import { navigationRequested } from '../../store/navigation/slice';
 
 const PROMPTS = ['location', 'bluetooth', ...(Platform.OS === 'android' ? ['notifications'] : [])];
 
-const see = (text) => until(() => screen.queryAllByText(text).length > 0);
-const press = async (name) => fireEvent.press(await until(() => screen.queryByRole('button', { name })));
+const see = (text) => screen.findAllByText(text);
+const press = async (label) => fireEvent.press(await screen.findByText(label));
 
 /** The whole app, on the Visit detail screen. */
 async function openVisit(fields) {

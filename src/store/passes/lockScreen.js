@@ -41,6 +41,9 @@ const passesToShow = (state) =>
     ({ pass }) => pass.state === 'arrived' && isPassLive(pass, serverNow(state)),
   );
 
+/** @param {RootState} state @param {string} passId */
+const isToShow = (state, passId) => passesToShow(state).some(({ pass }) => pass.id === passId);
+
 /** Makes the lock screen show the arrived passes, and nothing else. @returns {Thunk<Promise<unknown>>} */
 export const reconcileLockScreen =
   () =>
@@ -48,8 +51,7 @@ export const reconcileLockScreen =
     tasks.refresh('passes/lock-screen', async () => {
       await tasks.attempt(async () => {
         for (const { passId } of await lockScreen.find()) {
-          if (!passesToShow(getState()).some(({ pass }) => pass.id === passId))
-            await lockScreen.end({ passId });
+          if (!isToShow(getState(), passId)) await lockScreen.end({ passId });
         }
       });
       // iOS starts a Live Activity only from the foreground.
@@ -62,7 +64,9 @@ export const reconcileLockScreen =
             const shown = await lockScreen.show(wordPass(getState(), held));
             if (shown.available || shown.reason !== 'ended')
               dispatch(lockScreenChecked({ ...ids, lockScreen: shown }));
-            else dispatch(passRetired({ ...ids, passId: held.pass.id }));
+            // Expiry is never stored, since the phone's clock may yet turn out to be wrong.
+            else if (isToShow(getState(), held.pass.id))
+              dispatch(passRetired({ ...ids, passId: held.pass.id }));
           });
           if (!worked)
             dispatch(lockScreenChecked({ ...ids, lockScreen: { available: false, reason: 'failed' } }));

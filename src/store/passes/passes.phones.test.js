@@ -62,7 +62,7 @@ describe('arrival', () => {
     await phone.moveTo({ latitude: 52.617283, longitude: 13.417283 });
     await phone.moveTo({ latitude: 52.5207283, longitude: 13.4057283 });
     const reports = () =>
-      calls.mock.calls.filter(([route]) => route.method !== 'GET').map(([, input]) => input.body);
+      calls.mock.calls.filter(([route]) => route.path === '/passes/:id').map(([, input]) => input.body);
     await until(() => reports().length > 0);
     await app.sync();
     expect(reports()).toEqual([{ state: 'arrived', arrivalMethod: 'geofence', at: expect.any(String) }]);
@@ -201,6 +201,8 @@ describe('the lock screen', () => {
     const { app, visit } = await arrived();
     app.goOffline();
     device.setAppState('background');
+    // A reply still on its way would tell the app that its clock is wrong.
+    await app.sync();
     setClockAhead(dayEndsAt(visit()) - app.select(serverNow) - 300);
     device.setAppState('active');
     await until(() => phone.passes.size === 0);
@@ -210,6 +212,8 @@ describe('the lock screen', () => {
     const { app } = await armed();
     app.goOffline();
     device.setAppState('background');
+    // A reply still on its way would tell the app that its clock is wrong.
+    await app.sync();
     await until(isQuiet);
     phone.calls.length = 0;
     setClockAhead(DAY_MS);

@@ -28,7 +28,7 @@ export function DocumentPicker({ value = [], onChange, ...input }) {
   const known = new Map([...matches, ...value].map(({ id, title }) => [id, { id, title }]));
   return (
     <MultiSelect
-      placeholder="Search documents"
+      placeholder={value.length > 0 ? undefined : 'Search documents'}
       {...input}
       searchable
       hidePickedOptions

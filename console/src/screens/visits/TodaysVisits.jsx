@@ -1,3 +1,4 @@
+import { Text } from '@mantine/core';
 import { listHostedVisits } from '@shared-compliance/contract/host/visits';
 import { DataTable, RowTitle, ShowMore } from '../../components/DataTable.jsx';
 import { Sheet } from '../../components/Sheet.jsx';
@@ -37,7 +38,16 @@ export function TodaysVisits() {
               {
                 header: 'Site',
                 width: '34%',
-                cell: ({ visit }) => [visit.siteName, visit.stops[0]?.time].filter(Boolean).join(' · '),
+                cell: ({ visit: { siteName, stops } }) => (
+                  <>
+                    {siteName}
+                    {stops[0] && (
+                      <Text size="sm" c="dimmed">
+                        From {stops[0].time}
+                      </Text>
+                    )}
+                  </>
+                ),
               },
               { header: 'Arrival', width: 160, cell: (line) => <Arrival {...line} /> },
             ]}

@@ -81,28 +81,28 @@ function VisitForm({ sites: listed, visit, like, backTo }) {
       <Form form={save} submitLabel={visit ? 'Save changes' : 'Plan visit'} onCancel={() => navigate(backTo)}>
         <Columns>
           <Stack gap="lg">
-            <Sheet title="Where, when and who">
+            <Sheet
+              title="Where, when and who"
+              actions={
+                <Button
+                  variant="default"
+                  leftSection={<Plus size={16} />}
+                  onClick={() => setAddingSite(true)}
+                >
+                  Add a site
+                </Button>
+              }
+            >
               <Stack>
-                <div>
-                  <Group gap="xs" align="flex-start">
-                    <NativeSelect
-                      label="Site"
-                      flex="2 1 14rem"
-                      data={[{ value: '', label: 'Choose a site' }, ...siteNames]}
-                      {...field('siteName')}
-                    />
-                    <TextInput label="Date" type="date" flex="1 1 10rem" {...field('visitDate')} />
-                  </Group>
-                  <Button
-                    variant="subtle"
-                    px="xs"
-                    mt={4}
-                    leftSection={<Plus size={16} />}
-                    onClick={() => setAddingSite(true)}
-                  >
-                    Add a site
-                  </Button>
-                </div>
+                <Group gap="xs" align="flex-start">
+                  <NativeSelect
+                    label="Site"
+                    flex="2 1 14rem"
+                    data={[{ value: '', label: 'Choose a site' }, ...siteNames]}
+                    {...field('siteName')}
+                  />
+                  <TextInput label="Date" type="date" flex="1 1 10rem" {...field('visitDate')} />
+                </Group>
                 <RecipientPicker label="Guests" peopleOnly {...field('membershipIds')} />
                 {endsPasses && (
                   <Notice tone="warning">Moving the visit ends the passes that are on now.</Notice>
@@ -125,7 +125,7 @@ function VisitForm({ sites: listed, visit, like, backTo }) {
                     <TextInput
                       aria-label={`Time of stop ${index + 1}`}
                       type="time"
-                      w={124}
+                      w={136}
                       {...field(`stops.${index}.time`)}
                     />
                     <Stack gap="xs" flex="1 1 12rem">

@@ -244,6 +244,8 @@
         find('code').select();
         if (error) return show(error.code);
         show(valid === true ? 'valid' : name ? 'ended' : 'unknown', name);
+        // The keyboard stays open for the next code, and must not hide this answer.
+        find('answer').scrollIntoView({ block: 'nearest' });
         // An answer left on screen could be taken for the next visitor's.
         const shown = turn;
         setTimeout(() => turn === shown && show(), ANSWER_SHOWN_MS);
