@@ -5,9 +5,11 @@ import { documentsFeature } from './documents/feature';
 import { evidenceFeature } from './evidence/feature';
 import { messagesFeature } from './messages/feature';
 import { navigationFeature } from './navigation/slice';
+import { passesFeature } from './passes/feature';
 import { preferencesFeature } from './preferences/feature';
 import { pushFeature } from './push/feature';
 import { sessionFeature } from './session/feature';
+import { visitsFeature } from './visits/feature';
 
 /** Every feature, under the name of its state and its stored rows. types.js says what one declares. */
 export const features = {
@@ -17,6 +19,8 @@ export const features = {
   navigation: navigationFeature,
   companies: companiesFeature,
   documents: documentsFeature,
+  visits: visitsFeature,
+  passes: passesFeature,
   evidence: evidenceFeature,
   messages: messagesFeature,
   push: pushFeature,
