@@ -21,6 +21,11 @@ jest.mock('@react-native-firebase/app', () => require('./firebase').app);
 jest.mock('@react-native-firebase/messaging', () => require('./firebase').messaging);
 jest.mock('@react-native-firebase/crashlytics', () => require('./firebase').crashlytics);
 jest.mock('expo-calendar/legacy', () => require('./system').expoCalendar);
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-keep-awake', () => require('./system').expoKeepAwake);
 jest.mock('expo-constants', () => require('./system').expoConstants());
 
