@@ -67,15 +67,19 @@ export async function startPostgres(settings = []) {
     'create database tests owner tester',
   ]);
 
+  function remove() {
+    if (existsSync(join(data, 'postmaster.pid'))) stop();
+    rmSync(folder, { recursive: true, force: true });
+  }
+  // PostgreSQL detaches itself, so it would outlive a run that ends early.
+  process.on('exit', remove);
+
   return {
     url: `postgres://tester@127.0.0.1:${port}/tests`,
     superuserUrl,
     pid: () => parseInt(readFileSync(join(data, 'postmaster.pid'), 'utf8')),
     start,
     stop,
-    remove() {
-      if (existsSync(join(data, 'postmaster.pid'))) stop();
-      rmSync(folder, { recursive: true, force: true });
-    },
+    remove,
   };
 }

@@ -1,10 +1,11 @@
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
+
 import multipart from '@fastify/multipart';
 import { Refusal } from '@shared-compliance/contract/errors';
 import { JSON_BODY_MAX_BYTES } from '@shared-compliance/contract/limits';
 import Fastify from 'fastify';
 import sql from 'sql-template-tag';
+import { DEFAULT_HEADERS } from './default-headers.js';
 import { describeFailure } from './failures.js';
 import { serveOpenApi } from './openapi.js';
 import { createRouter } from './router.js';
@@ -59,17 +60,10 @@ export async function buildApp(ctx) {
         : done(null),
   );
 
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: { defaultSrc: ["'none'"], frameAncestors: ["'self'"] },
-    },
-  });
   await app.register(cookie, { hook: false });
   await app.register(multipart);
   app.addHook('onRequest', (_request, reply, done) => {
-    // A browser's cache must not keep a document after it is withdrawn.
-    reply.header('cache-control', 'no-store');
+    reply.headers(DEFAULT_HEADERS);
     done();
   });
   app.addHook('onResponse', (request, reply, done) => {
