@@ -1,6 +1,6 @@
 import { Avatar } from '@mantine/core';
 
-/** The logo, or the name's first letter. @param {{ company: { name: string, logoUrl: string | null }, size: number }} props */
+/** The logo, or the name's initials. @param {{ company: { name: string, logoUrl: string | null }, size: number }} props */
 export const CompanyMark = ({ company, size }) => (
   <Avatar
     aria-hidden
@@ -12,6 +12,10 @@ export const CompanyMark = ({ company, size }) => (
     // Logos are drawn for paper, so they keep a white ground in the dark scheme too.
     styles={{ image: { objectFit: 'contain', background: 'white', padding: size / 12 } }}
   >
-    {/[\p{L}\p{N}]/u.exec(company.name)?.[0].toUpperCase()}
+    {company.name
+      .match(/(?<=^|\s)[\p{L}\p{N}]/gu)
+      ?.slice(0, 2)
+      .join('')
+      .toUpperCase()}
   </Avatar>
 );

@@ -71,6 +71,12 @@ body {
 
 .mantine-MultiSelect-inputField {
   min-width: 1.5rem;
+
+  /* Until it is typed in, it takes no line of its own after the pills. */
+  &:not(:focus, :only-child) {
+    min-width: 1px;
+    margin-left: -0.625rem;
+  }
 }
 
 .mantine-InputWrapper-label {

@@ -44,7 +44,7 @@ export function Overview() {
             <Sheet title="On file">
               <Facts
                 facts={[
-                  { label: 'Published documents', value: formatNumber(summary.totals.documents) },
+                  { label: 'Documents', value: formatNumber(summary.totals.documents) },
                   { label: 'Organisations', value: formatNumber(summary.totals.organisations) },
                   { label: 'Customers', value: formatNumber(summary.totals.customers) },
                   { label: 'Of whom joined', value: formatNumber(summary.totals.joinedCustomers) },
