@@ -42,7 +42,7 @@ function fingerprint(sources) {
   return hash.digest('hex');
 }
 
-install();
+await install();
 for (const { name, label, sources, build } of BUILDS) {
   const stamp = join(ROOT, 'dist', `${name}.sources`);
   const wanted = fingerprint([...SHARED, ...sources]);

@@ -35,7 +35,7 @@ const manifest = {
 const draft = mkdtempSync(join(tmpdir(), `${manifest.name}-`));
 process.on('exit', () => rmSync(draft, { recursive: true, force: true }));
 
-install();
+await install();
 const tar = await import('tar');
 if (!values.from) run('npm', ['pack', '--loglevel=error', '--pack-destination', draft]);
 tar.extract({

@@ -1,6 +1,6 @@
 /** `npm test`: every suite that needs nothing but Node. */
 import { install, run } from './steps.mjs';
 
-install();
+await install();
 run('npm', ['test', '-w', 'contract', '-w', 'server']);
 run('npm', ['run', 'test:app']);
