@@ -8,6 +8,7 @@ import {
   ErrorState,
   LoadingState,
   makeStyles,
+  OrderedCell,
   Record,
   space,
   Text,
@@ -71,6 +72,7 @@ export function Holdings() {
           <FlashList
             key={holdings.asOf}
             tabIndex={0}
+            CellRendererComponent={OrderedCell}
             data={holdings.items}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => (
