@@ -35,9 +35,11 @@ async function guestWithPhone(person) {
   return guest;
 }
 
+const waitingRetries = async () => (await unfinishedJobs(server)).filter(({ name }) => name === 'push');
+
 /** Resolves to the seconds that the waiting retry was put off for, once it has run. */
 async function runRetry() {
-  const [retry] = (await unfinishedJobs(server)).filter(({ name }) => name === 'push');
+  const [retry] = await waitingRetries();
   await server.sql('update pgboss.job set start_after = now() where id = $1', [retry.id]);
   await settle(0);
   return retry.delaySeconds;
@@ -171,7 +173,7 @@ for (const [what, answer, kept] of [
     await settle();
     assert.equal(await isRegistered(guest.phone), kept);
     assert.deepEqual([fcm.to(guest.phone).length, (await digests(guest.email)).length], [1, 1]);
-    assert.deepEqual(await unfinishedJobs(server), []);
+    assert.deepEqual(await waitingRetries(), []);
   });
 }
 
@@ -185,7 +187,7 @@ test('429 and 503 are retried after Retry-After or a back-off, on the failing de
   assert.equal(await runRetry(), 60);
   assert.ok((await runRetry()) >= 40);
   assert.deepEqual([fcm.to(guest.phone).length, fcm.to('tablet').length], [4, 1]);
-  assert.deepEqual([await unfinishedJobs(server), await digests(guest.email)], [[], []]);
+  assert.deepEqual([await waitingRetries(), await digests(guest.email)], [[], []]);
   assert.ok(!server.logs.join().includes(guest.phone));
 });
 

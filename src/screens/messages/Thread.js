@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, COLUMN_WIDTH, space, useConfirm, useT } from '../../components';
+import { Button, COLUMN_WIDTH, OrderedCell, space, useConfirm, useT } from '../../components';
 import { Bubble } from '../../components/messages/Bubble';
 import { Divider } from '../../components/messages/Divider';
 import { useAppDispatch } from '../../store/hooks';
@@ -104,6 +104,7 @@ export function Thread({ companyId, lines, hasEarlier }) {
         data={lines}
         renderItem={renderItem}
         keyExtractor={keyOf}
+        CellRendererComponent={OrderedCell}
         maintainVisibleContentPosition={FROM_THE_END}
         onScroll={onScroll}
         onContentSizeChange={follow}

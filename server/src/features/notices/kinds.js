@@ -60,7 +60,7 @@ export const KINDS = {
     isNews: (reader) => sql`not ${isExpected(reader)}`,
   },
   visit: { lane: 'visits', page: { guest: itemOf('visits') }, isNews: isExpected },
-  'request-answered': { lane: 'requests', page: { guest: () => 'documents' } },
+  'request-answered': { lane: 'requests', page: { guest: () => 'requests' } },
   'pass-ended': { lane: 'pass-ended' },
   revoked: {
     lane: 'revoked',
