@@ -79,7 +79,7 @@ test('metrics count requests by route pattern, never by id', async () => {
 test('iOS and Android are told that the app opens sign-in links', async () => {
   const { applinks } = await world.call('GET', '/.well-known/apple-app-site-association');
   assert.deepEqual(applinks.details, [
-    { appIDs: ['ABCDE12345.com.example.app'], components: [{ '/': '/sign-in' }] },
+    { appIDs: ['ABCDE12345.com.example.app'], components: [{ '/': '/sign-in' }, { '/': '/app/*' }] },
   ]);
   const [{ target }] = await world.call('GET', '/.well-known/assetlinks.json');
   assert.deepEqual(

@@ -14,10 +14,11 @@ function movableClock() {
   };
 }
 
-/** The real server inside this process, where a test can move its clock and look into its database. */
-export async function startTestServer({ env: given } = {}) {
+/** The real server inside this process, where a test can move its clock and look into its database. It starts `at` a time. */
+export async function startTestServer({ env: given, at } = {}) {
   const env = await testSettings(given);
   const clock = movableClock();
+  if (at) clock.set(at);
   const logs = [];
   const printed = [];
   const write = (line) => {

@@ -3,7 +3,9 @@ import { androidAppLinks, appleAppLinks } from '@shared-compliance/contract/oper
 /** With no app configured each file names none, and links open in the browser. @param {import('../../http/router.js').Router} router @param {import('../../context.js').Context} ctx */
 export function appLinkRoutes({ handle }, { config: { iosAppId, androidAppId, androidFingerprints } }) {
   handle(appleAppLinks, async () => ({
-    applinks: { details: iosAppId ? [{ appIDs: [iosAppId], components: [{ '/': '/sign-in' }] }] : [] },
+    applinks: {
+      details: iosAppId ? [{ appIDs: [iosAppId], components: [{ '/': '/sign-in' }, { '/': '/app/*' }] }] : [],
+    },
   }));
 
   const target = {
