@@ -1,0 +1,16 @@
+import { hash } from 'node:crypto';
+
+/**
+ * Tags a reply by its content, and leaves the content out when the caller already has it. It runs after the
+ * handler, so access is checked as for any other call.
+ *
+ * @type {import('fastify').onSendAsyncHookHandler}
+ */
+export async function revalidate(request, reply, body) {
+  if (reply.statusCode !== 200 || typeof body !== 'string') return body;
+  const etag = `"${hash('sha256', body, 'base64url')}"`;
+  reply.header('etag', etag);
+  if (!request.headers['if-none-match']?.includes(etag)) return body;
+  reply.code(304);
+  return null;
+}
