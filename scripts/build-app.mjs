@@ -2,6 +2,7 @@
 import { cpSync, renameSync, rmSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { generateSW } from 'workbox-build';
+import { precompress } from './precompress.mjs';
 import { ROOT, run } from './steps.mjs';
 
 const OUTPUT = join(ROOT, 'dist/app');
@@ -54,6 +55,8 @@ const { count, size, warnings } = await generateSW({
   mode: 'production',
 });
 if (warnings.length > 0) throw new Error(warnings.join('\n'));
+
+await precompress(DRAFT);
 
 rmSync(OUTPUT, { recursive: true, force: true });
 renameSync(DRAFT, OUTPUT);
