@@ -21,12 +21,14 @@ const LOOKS = {
 };
 
 const CODE_SPACING_EM = 0.06;
+/** Upper bounds on the widths of Public Sans Bold's capitals and digits, so that no code is ever cut short. */
+const WIDEST_EM = { mw: 0.98, other: 0.79 };
 const CODE_MAX_SIZE = 80;
 
 /** As large as fits on one line. Browsers cannot shrink text to fit. @param {string} code @param {number} width */
 function codeSize(code, width) {
   const ems = [...code].reduce(
-    (sum, letter) => sum + ('MW'.includes(letter) ? 1 : 0.75) + CODE_SPACING_EM,
+    (sum, letter) => sum + ('MW'.includes(letter) ? WIDEST_EM.mw : WIDEST_EM.other) + CODE_SPACING_EM,
     0,
   );
   const fontSize = Math.floor(Math.min(CODE_MAX_SIZE, width / ems));

@@ -3,7 +3,16 @@ import { dayPhase } from '@shared-compliance/contract/visit-day';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { COLUMN_WIDTH, EmptyState, ErrorState, LoadingState, space, Text, useT } from '../../components';
+import {
+  COLUMN_WIDTH,
+  EmptyState,
+  ErrorState,
+  LoadingState,
+  OrderedCell,
+  space,
+  Text,
+  useT,
+} from '../../components';
 import { useAppSelector } from '../../store/hooks';
 import { selectVisits, selectVisitsStatus } from '../../store/visits/selectors';
 import { useServerNow } from '../../store/visits/useServerNow';
@@ -50,6 +59,7 @@ export function VisitsTab() {
         <FlashList
           ref={list}
           data={lines}
+          CellRendererComponent={OrderedCell}
           keyExtractor={(line) => (typeof line === 'string' ? line : line.visit.id)}
           getItemType={(line) => typeof line}
           // Holding the first row in place would hide a new visit above it.
