@@ -5,6 +5,8 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { DocumentChanges } from '@shared-compliance/contract/documents';
 import { dateIn } from '@shared-compliance/contract/time-zone';
+import { changesSince, recordRead } from '../src/features/documents/guest-service.js';
+import { hashToken } from '../src/secrets.js';
 import { startTestServer } from './support/server.js';
 
 const server = await startTestServer();
@@ -151,6 +153,30 @@ test('a device that syncs while many changes commit at once misses none', async 
   await catchUp();
   assert.equal(held.size, 16);
   assert.deepEqual(held, new Map((await sync(guests[0])).items.map((item) => [item.id, item])));
+});
+
+test('calls that share a round trip each get their own rows, or their own refusal', async () => {
+  const guests = [await world.addGuest(company), await world.addGuest(company)];
+  const documents = [await world.publish(company, [guests[0]]), await world.publish(company, [guests[1]])];
+  const [first, second, nobody] = [...guests, { token: 'made-up' }].map(({ token }) => ({
+    tokenHash: hashToken(token),
+  }));
+  const together = async (calls) =>
+    (await Promise.allSettled(calls)).map(({ value, reason }) => value ?? reason.code);
+  const list = async (caller) =>
+    ids(JSON.parse(await changesSince(server.ctx, caller, company.id, { limit: 9 })));
+  const mark = async (caller, { id }) => (await recordRead(server.ctx, caller, id)).userId;
+
+  assert.deepEqual(
+    await together([list(first), list(second)]),
+    documents.map(({ id }) => [id]),
+  );
+  assert.deepEqual(await together([list(first), list(nobody)]), [[documents[0].id], 'unauthenticated']);
+  assert.deepEqual(
+    await together([mark(first, documents[0]), mark(second, documents[0]), mark(second, documents[1])]),
+    [guests[0].user.id, 'not_found', guests[1].user.id],
+  );
+  assert.ok((await sync(guests[0])).items[0].readAt);
 });
 
 test('a cursor from before a restore forces a full sync', async () => {

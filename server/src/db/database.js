@@ -1,7 +1,8 @@
-import { Refusal } from '@shared-compliance/contract/errors';
 import { SESSION_IDLE_DAYS } from '@shared-compliance/contract/limits';
 import sql from 'sql-template-tag';
 import { inTransaction } from './connections.js';
+import { run } from './run.js';
+import { sharedCaller } from './shared-calls.js';
 
 /**
  * @import { Scope } from '@shared-compliance/contract/auth'
@@ -32,43 +33,6 @@ import { inTransaction } from './connections.js';
  *
  * @typedef {Tx & { caller: Caller }} CallerTx
  */
-
-/** @type {Map<string, string>} */
-const camelNames = new Map();
-
-/** @param {string} column */
-function camel(column) {
-  let name = camelNames.get(column);
-  if (!name) camelNames.set(column, (name = column.replace(/_(.)/g, (_, letter) => letter.toUpperCase())));
-  return name;
-}
-
-/** @type {Map<string, string>} */
-const statementNames = new Map();
-
-/**
- * @param {PoolClient} client
- * @param {Sql} query
- * @param {boolean} [prepare] Keeps the plan, which suits only queries whose best plan never varies.
- */
-async function run(client, { text, values }, prepare = false) {
-  if (prepare && !statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
-  try {
-    const { rows, fields } = await client.query({
-      name: statementNames.get(text),
-      text,
-      values,
-      rowMode: 'array',
-    });
-    const names = fields.map((field) => camel(field.name));
-    return rows.map((row) => Object.fromEntries(names.map((name, index) => [name, row[index]])));
-  } catch (error) {
-    // SQL's refuse() raises this code. The embedded engine has its own error class, hence no instanceof.
-    const { code, detail, message } = /** @type {import('pg').DatabaseError} */ (error);
-    if (code !== 'SC001') throw error;
-    throw new Refusal(/** @type {Refusal['code']} */ (detail), message);
-  }
-}
 
 /**
  * @param {Connections} connections
@@ -102,6 +66,7 @@ export function createDatabase(connections, clock) {
 
   return {
     connections,
+    callShared: sharedCaller(connections, clock),
 
     /**
      * Runs `work` as the caller, under row-level security. Never start one transaction inside another,

@@ -68,13 +68,11 @@ export async function buildApp(ctx) {
   });
   app.addHook('onResponse', (request, reply, done) => {
     // The route's pattern, not its URL: paths and query strings can hold tokens and search text.
-    const labels = {
-      method: request.method,
-      route: request.routeOptions.url ?? '',
-      status: reply.statusCode,
-    };
-    ctx.metrics.requests.observe(labels, reply.elapsedTime / 1000);
-    ctx.log.info({ ...labels, ms: Math.round(reply.elapsedTime) });
+    const { method } = request;
+    const { statusCode: status, elapsedTime } = reply;
+    const route = request.routeOptions.url ?? '';
+    ctx.metrics.requests.observe({ method, route, status }, elapsedTime / 1000);
+    ctx.log.info({ method, route, status, ms: Math.round(elapsedTime) });
     done();
   });
 

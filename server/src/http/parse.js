@@ -20,9 +20,11 @@ function explain(issue) {
  * @returns {z.output<S>}
  */
 export function parseInput(schema, input, whole) {
-  const result = schema.safeParse(input, { error: explain, reportInput: true });
+  const result = schema.safeParse(input);
   if (result.success) return result.data;
-  const [issue] = result.error.issues;
+  // Passing options slows every parse, so only a failed one is repeated with them.
+  const [issue] = (schema.safeParse(input, { error: explain, reportInput: true }).error ?? result.error)
+    .issues;
   const field = issue.path.join('.') || whole;
   const missing = issue.code !== 'custom' && issue.input === undefined;
   throw new Refusal('invalid_request', `${field} ${missing ? 'is required' : issue.message}`, field);

@@ -1,10 +1,12 @@
 import { Refusal } from '@shared-compliance/contract/errors';
 import { Id } from '@shared-compliance/contract/fields';
+import { REVALIDATED } from '@shared-compliance/contract/revalidated';
 import * as z from 'zod/mini';
 import { sameToken } from '../secrets.js';
 import { bearerOf, credentialOf } from './credentials.js';
 import { describeRoute } from './openapi.js';
 import { parseInput } from './parse.js';
+import { revalidate } from './revalidate.js';
 
 /**
  * @import { Parsed, Route } from '@shared-compliance/contract/route'
@@ -71,6 +73,7 @@ export function createRouter(app, ctx) {
     app.route({
       method: route.method,
       url: route.path,
+      ...(REVALIDATED.has(route) && { onSend: revalidate }),
       config: {
         ...route,
         swaggerTransform: ({ url }) => ({ url, schema: describeRoute(route, Params, status) }),

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { guestFunction } from '../../db/shared-calls.js';
 
 /**
  * @import { CallerTx, Credential, Database } from '../../db/database.js'
@@ -8,25 +9,37 @@ import sql from 'sql-template-tag';
  *   status: 'published' | 'withdrawn', json: string }} Held
  */
 
+const SYNC_DOCUMENTS = guestFunction('sync_documents', [
+  'uuid',
+  'int',
+  'uuid',
+  'bigint',
+  'timestamptz',
+  'uuid',
+]);
+const MARK_READ = guestFunction('mark_read', ['uuid', 'int']);
+
 /**
  * @param {Database} db @param {Credential} credential @param {string} companyId @param {number} limit @param {Position} [from]
  * @returns {Promise<Position & { items: string | null, removedIds: string | null, hasMore: boolean, reset: boolean,
  *   justJoined: boolean | null }>}
  */
 export const syncPage = (db, credential, companyId, limit, from) =>
-  db.callAs(
-    credential,
-    (entrance) => sql`
-    select * from sync_documents(
-      ${entrance}, ${companyId}, ${limit}, ${from?.epoch}, ${from?.seq}, ${from?.beforeAt}, ${from?.beforeId})`,
-  );
+  db.callShared(SYNC_DOCUMENTS, credential, [
+    companyId,
+    limit,
+    from?.epoch,
+    from?.seq,
+    from?.beforeAt,
+    from?.beforeId,
+  ]);
 
 /**
  * @param {Database} db @param {Credential} credential @param {string} documentId @param {number} [version]
  * @returns {Promise<{ userId: string, version: number, readAt: string, changedCompanyId: string | null }>}
  */
 export const markRead = (db, credential, documentId, version) =>
-  db.callAs(credential, (entrance) => sql`select * from mark_read(${entrance}, ${documentId}, ${version})`);
+  db.callShared(MARK_READ, credential, [documentId, version]);
 
 /**
  * The status is the document's own, so a withdrawal holds before it has reached every delivery.
