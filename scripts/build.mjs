@@ -2,6 +2,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { precompress } from './precompress.mjs';
 import { install, ROOT, run } from './steps.mjs';
 
 const SHARED = ['package-lock.json', 'contract/src'];
@@ -26,7 +27,10 @@ const BUILDS = [
     name: 'console',
     label: 'supplier console',
     sources: ['console/index.html', 'console/vite.config.js', 'console/src', 'console/public'],
-    build: () => run('npm', ['run', '--silent', 'build', '-w', 'console']),
+    async build() {
+      run('npm', ['run', '--silent', 'build', '-w', 'console']);
+      await precompress(join(ROOT, 'dist/console'));
+    },
   },
 ];
 
@@ -50,6 +54,6 @@ for (const { name, label, sources, build } of BUILDS) {
     continue;
   console.log(`Building the ${label}…`);
   rmSync(stamp, { force: true });
-  build();
+  await build();
   writeFileSync(stamp, wanted);
 }
