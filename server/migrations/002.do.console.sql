@@ -22,6 +22,7 @@ create table api_keys (
   revoked_at timestamptz,
   primary key (id, company_id)
 );
+create index api_keys_by_company on api_keys (company_id);
 call protect('api_keys', 'select, insert, update (last_used_at, revoked_at)');
 call allow_hosts('api_keys');
 

@@ -33,6 +33,7 @@ create table visits (
   foreign key (company_id, site_id) references sites (company_id, id)
 );
 create index visits_by_date on visits (company_id, visit_date);
+create index visits_in_order on visits (company_id, opens_at);
 create index visits_by_site on visits (site_id, visit_date);
 create index visits_due on visits (ends_at) where status = 'scheduled';
 call protect('visits', 'select, insert, update');
@@ -54,7 +55,8 @@ call allow_hosts('visit_guests');
 call allow_own_guest('visit_guests', 'select');
 call allow_own_guest('visit_guests', 'update');
 
-create policy guests on visits for select using (exists (
+-- The first condition spares hosts the lookup.
+create policy guests on visits for select using (company_id = any ((select guest_company_ids())::uuid[]) and exists (
   select from visit_guests g
   where g.visit_id = visits.id and g.membership_id = any ((select guest_membership_ids())::uuid[])));
 
@@ -67,10 +69,11 @@ create table visit_documents (
   foreign key (company_id, visit_id) references visits (company_id, id),
   foreign key (company_id, document_id) references documents (company_id, id)
 );
+create index visit_documents_by_document on visit_documents (document_id);
 call protect('visit_documents', 'select, insert, delete');
 call allow_hosts('visit_documents');
 -- A guest sees a link only on their own visit, and only to a document that they hold.
-create policy guests on visit_documents for select using (exists (
+create policy guests on visit_documents for select using (company_id = any ((select guest_company_ids())::uuid[]) and exists (
   select from visit_guests g join deliveries d using (membership_id)
   where g.visit_id = visit_documents.visit_id and d.document_id = visit_documents.document_id
     and d.state = 'current' and g.membership_id = any ((select guest_membership_ids())::uuid[])));
@@ -100,6 +103,7 @@ create table passes (
   foreign key (company_id, visit_id) references visits (company_id, id),
   foreign key (company_id, membership_id) references memberships (company_id, id)
 );
+create index passes_by_membership on passes (membership_id);
 create unique index passes_live on passes (membership_id, visit_id, company_id) where state <> 'ended';
 call protect('passes', 'select, insert, update (state, expires_at, arrived_at, arrival_method, ended_at, end_reason)');
 call allow_hosts('passes');
@@ -124,5 +128,6 @@ create table gate_links (
   foreign key (company_id, visit_id) references visits (company_id, id)
 );
 create index gate_links_by_site on gate_links (site_id, visit_date);
+create index gate_links_by_visit on gate_links (visit_id);
 call protect('gate_links', 'select, insert, update (revoked_at)');
 call allow_hosts('gate_links');

@@ -33,6 +33,7 @@ create table citation_events (
   foreign key (cited_id, cited_version, company_id) references document_versions
 );
 create index citation_events_by_cited on citation_events (company_id, cited_id);
+create index documents_changed on documents (company_id) where status = 'withdrawn' or version > 1;
 call protect('citation_events', 'select, insert');
 call allow_hosts('citation_events');
 -- The subqueries run under the policies of documents, so a guest sees a link only if they see both ends.
@@ -66,6 +67,10 @@ create table document_requests (
   check ((status = 'declined') = (decline_reason is not null))
 );
 create index document_requests_by_status on document_requests (company_id, status, created_at, id);
+create index document_requests_newest on document_requests (company_id, created_at, id);
+-- Closing a company checks both references for each document that it deletes.
+create index document_requests_by_document on document_requests (document_id) where document_id is not null;
+create index document_requests_by_renewed on document_requests (renews_id) where renews_id is not null;
 call protect('document_requests', 'select, insert, update (status, closed_at, document_id, decline_reason)');
 call allow_hosts('document_requests');
 call allow_own_guest('document_requests', 'select');

@@ -39,7 +39,8 @@ export const selectFlagged = (tx, companyId) =>
   select(
     tx,
     companyId,
-    empty,
+    sql`and cited_id = any (array(
+      select id from documents where company_id = ${companyId} and (status = 'withdrawn' or version > 1)))`,
     sql`and citing.status = 'published' and (cited.status = 'withdrawn' or cited.version > cited_version)`,
   );
 

@@ -26,17 +26,21 @@ const RECEIVED = sql`from deliveries where membership_id = page.id and state = '
 const DOCUMENT_COUNTS = sql`
   (select count(*) ${RECEIVED}) as document_count, (select count(read_at) ${RECEIVED}) as opened_count`;
 
-/** Of someone invited more than once, only the latest membership, and none of someone erased. @param {string} companyId @param {Partial<CustomerQuery>} filter */
+/** Of someone invited more than once, only the latest membership, and none of someone erased. */
+const LISTED = sql`m.role = 'guest' and m.invited_email <> '' and (m.status <> 'revoked' or m.id = (
+  select id from memberships
+  where company_id = m.company_id and role = 'guest' and invited_email = m.invited_email
+  order by revoked_at desc nulls first, invited_at desc, id limit 1))`;
+
+/**
+ * Goes organisation by organisation, which the offset enforces, so that a page can stop when it is full.
+ * @param {string} companyId @param {Partial<CustomerQuery>} filter
+ */
 export const customersOf = (companyId, { search = '', organisationId } = {}) => sql`
-  select person.*, ${PERSON_KEYS} from (
-    select m.id as wanted from memberships m
-    where m.company_id = ${companyId} and m.role = 'guest' and m.invited_email <> ''
-      ${organisationId ? sql`and m.organisation_id = ${organisationId}` : empty}
-      and (m.status <> 'revoked' or m.id = (
-        select id from memberships
-        where company_id = m.company_id and role = 'guest' and invited_email = m.invited_email
-        order by revoked_at desc nulls first, invited_at desc, id limit 1))
-  ) customer, ${personOf(sql`wanted`)} where ${matches(PERSON_TEXT, search)}`;
+  select person.*, org.name_key as organisation_key, lower(display_name) as name_key
+  from organisations org, lateral (${HOSTED_MEMBERSHIPS} where m.organisation_id = org.id and ${LISTED} offset 0) person
+  where org.company_id = ${companyId} ${organisationId ? sql`and org.id = ${organisationId}` : empty}
+    and ${matches(PERSON_TEXT, search)}`;
 
 /** @param {Tx} tx @param {string} companyId @param {CustomerQuery} query */
 export const selectCustomers = (tx, companyId, query) =>
@@ -61,9 +65,9 @@ export const countCustomers = (tx, companyId, filter) =>
       count(*) filter (where status = 'revoked') as revoked
     from (${customersOf(companyId, filter)}) customers`);
 
-/** @param {Tx} tx @param {string} id @returns {Promise<Customer | undefined>} */
-export const findCustomer = (tx, id) =>
-  tx.row(sql`select page.*, ${DOCUMENT_COUNTS} from (${HOSTED_MEMBERSHIPS} where m.id = ${id}) page`);
+/** @param {Tx} tx @param {string} id @returns {Promise<Pick<Customer, 'documentCount' | 'openedCount'>>} */
+export const countDocuments = (tx, id) =>
+  tx.row(sql`select ${DOCUMENT_COUNTS} from (select ${id}::uuid as id) page`);
 
 /** @param {Tx} tx @param {string} id */
 export const lockMembership = (tx, id) =>

@@ -2,6 +2,7 @@ import { Refusal } from '@shared-compliance/contract/errors';
 import { RESEND_GAP_MINUTES } from '@shared-compliance/contract/host/customers';
 import { audit } from '../../db/audit.js';
 import { happenedSince } from '../audit/queries.js';
+import { findMembership } from '../memberships/queries.js';
 import { mailInvitations } from '../memberships/service.js';
 import * as organisations from './organisation-queries.js';
 import * as queries from './queries.js';
@@ -27,16 +28,22 @@ export async function list(transact, companyId, query) {
 }
 
 /** @param {Tx} tx @param {string} id */
-export async function requireCustomer(tx, id) {
-  const customer = await queries.findCustomer(tx, id);
-  if (!customer) throw new Refusal('not_found', 'There is no such membership.');
-  return customer;
+export async function requireMembership(tx, id) {
+  const membership = await findMembership(tx, id);
+  if (!membership) throw new Refusal('not_found', 'There is no such membership.');
+  return membership;
 }
+
+/** @param {Tx} tx @param {string} id */
+export const requireCustomer = async (tx, id) => ({
+  ...(await requireMembership(tx, id)),
+  ...(await queries.countDocuments(tx, id)),
+});
 
 /** Makes changes to one membership take turns. @param {Tx} tx @param {string} id */
 export async function requirePresent(tx, id) {
   await queries.lockMembership(tx, id);
-  const customer = await requireCustomer(tx, id);
+  const customer = await requireMembership(tx, id);
   if (customer.status === 'revoked')
     throw new Refusal('conflict', 'This access was revoked. Invite them again first.');
   return customer;

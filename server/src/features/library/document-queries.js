@@ -43,11 +43,10 @@ export const READ_ONLY_EARLIER = sql`doc.version > 1 and ${waitsFor(sql`(
   select true from delivery_events e
   where e.document_id = d.document_id and e.membership_id = d.membership_id and e.kind = 'opened' limit 1)`)}`;
 
-/** @param {'expiring' | 'expired'} validity @param {string} today */
-export const hasValidity = (validity, today) =>
-  validity === 'expired'
-    ? sql`${VALID_UNTIL} < ${today}::date`
-    : sql`${VALID_UNTIL} between ${today} and ${expiringThrough(today)}`;
+/** Dates in ISO 8601 compare as text. @param {string} companyId @param {'expiring' | 'expired'} validity @param {string} today */
+export const hasValidity = (companyId, validity, today) => sql`((doc.id, doc.version) in (
+  select document_id, version from document_versions where company_id = ${companyId} and details ->> 'validUntil'
+    ${validity === 'expired' ? sql`< ${today}` : sql`between ${today} and ${expiringThrough(today)}`})) is true`;
 
 /** @param {Sql} members On memberships `m`. @param {Sql} deliveries On their deliveries `d`. */
 const sentTo = (members, deliveries) => sql`(doc.id in (
@@ -92,7 +91,7 @@ export function selectDocuments(tx, companyId, query, today) {
     status && sql`doc.status = ${status}`,
     (opened || validity) && PUBLISHED,
     opened && (opened === 'waiting' ? WAITING : sql`${WAITING} is null`),
-    validity && hasValidity(validity, today),
+    validity && hasValidity(companyId, validity, today),
     membershipId && sentTo(sql`m.id = ${membershipId}`, HELD),
     organisationId && sentTo(sql`m.organisation_id = ${organisationId}`, HELD),
   ];

@@ -1,7 +1,7 @@
 import { Refusal } from '@shared-compliance/contract/errors';
 import { dateIn } from '@shared-compliance/contract/time-zone';
 import { findCompany } from '../company/queries.js';
-import { requireCustomer, requirePresent } from '../customers/service.js';
+import { requireMembership, requirePresent } from '../customers/service.js';
 import { addRecipients } from '../documents/host-service.js';
 import * as queries from './document-queries.js';
 
@@ -19,7 +19,7 @@ export async function list(tx, companyId, query) {
 
 /** @param {Tx} tx @param {string} membershipId @param {import('../../db/paging.js').Paging} paging */
 export async function listEarlier(tx, membershipId, paging) {
-  const customer = await requireCustomer(tx, membershipId);
+  const customer = await requireMembership(tx, membershipId);
   if (customer.status === 'revoked') return { items: [], cursor: null, hasMore: false, total: 0 };
   return queries.selectEarlier(tx, customer, paging);
 }

@@ -36,7 +36,7 @@ export async function longestWaiting(tx, companyId, condition) {
 export async function nearestExpiry(tx, companyId, validity, today) {
   const rows = sql`
     select doc.*, abs(${VALID_UNTIL} - ${today}::date) as days
-    ${documentsOf(companyId, [PUBLISHED, hasValidity(validity, today)])}`;
+    ${documentsOf(companyId, [PUBLISHED, hasValidity(companyId, validity, today)])}`;
   const { items, total } = await selectHosted(
     tx,
     { rows, order: { days: 'bigint', id: 'uuid' } },

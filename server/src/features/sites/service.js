@@ -57,7 +57,7 @@ export async function change(ctx, tx, id, given) {
   const namesake = await queries.findSiteNamed(tx, row.companyId, site.siteName);
   if (namesake && namesake.id !== id) throw nameTaken();
   await queries.updateSite(tx, id, site);
-  for (const visitId of row.upcomingIds) await followSite(ctx, tx, visitId, changes);
+  for (const visitId of row.upcomingIds) await followSite(ctx, tx, visitId, id, changes);
   await audit(tx, row.companyId, 'site.changed', id, { visits: row.upcomingIds.length });
   ctx.live.changed(tx, row.companyId, 'visits');
   return present({ ...row, site });

@@ -33,9 +33,9 @@ const EXTRAS = sql`
   )) as guests,
   to_json(array(
     select json_build_object('id', doc.id, 'title', doc.title, 'unsentTo', array(
-      select g.membership_id from visit_guests g where g.visit_id = page.id and not exists (
-        select from deliveries d
-        where d.document_id = doc.id and d.membership_id = g.membership_id and d.state = 'current')))
+      select g.membership_id from visit_guests g where g.visit_id = page.id and (
+        select state from deliveries where document_id = doc.id and membership_id = g.membership_id
+      ) is distinct from 'current'))
     from visit_documents l join documents doc on doc.id = l.document_id
     where l.visit_id = page.id and doc.status = 'published' order by l.position
   )) as documents`;

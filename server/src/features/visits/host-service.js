@@ -198,9 +198,13 @@ export async function change(ctx, tx, id, given) {
   return hostedVisit(tx, id);
 }
 
-/** Carries a change of a site to one of its visits. @param {Context} ctx @param {Tx} tx @param {string} id @param {SiteChange} changes */
-export async function followSite(ctx, tx, id, changes) {
+/**
+ * Carries a change of a site to one of its visits, unless that has just been moved to another site.
+ * @param {Context} ctx @param {Tx} tx @param {string} id @param {string} siteId @param {SiteChange} changes
+ */
+export async function followSite(ctx, tx, id, siteId, changes) {
   const before = await requireLocked(tx, id);
+  if (before.siteId !== siteId) return;
   const after = { ...before, site: { ...before.site, ...changes } };
   if (!isScheduled(tx, before) || isDeepStrictEqual(after, before)) return;
   await revise(ctx, tx, before, after);
