@@ -108,8 +108,17 @@ test('a long list pages, searches and groups by organisation', async ({ host, wo
   });
   await openPage(host, 'Customers');
   await expect(row(host, '@example.com')).toHaveCount(50);
+  // A live change that arrives while the next page is on its way must not cancel it.
+  await host.route(
+    /cursor=/,
+    async (route) => {
+      await world.invite(company, { email: 'last@example.com', displayName: 'Last', organisation: 'Zeta' });
+      await route.continue();
+    },
+    { times: 1 },
+  );
   await button(host, 'Show more').click();
-  await expect(row(host, '@example.com')).toHaveCount(60);
+  await expect(row(host, '@example.com')).toHaveCount(61);
   await host.getByRole('searchbox').fill('person 17');
   await expect(row(host, '@example.com')).toHaveCount(1);
   await host.reload();

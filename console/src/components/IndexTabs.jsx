@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import classes from './IndexTabs.module.css';
 
 /** @import { Tone } from './theme.js' */
@@ -12,8 +13,15 @@ import classes from './IndexTabs.module.css';
  * @param {(value: Value) => void} props.onChange
  */
 export function IndexTabs({ label, tabs, value, onChange }) {
+  const strip = useRef(/** @type {HTMLDivElement | null} */ (null));
+  // On a phone the tabs scroll sideways. `scrollIntoView` would move the page as well.
+  useEffect(() => {
+    const open = strip.current?.querySelector('[aria-pressed="true"]');
+    if (open instanceof HTMLElement)
+      strip.current?.scrollTo({ left: open.offsetLeft - (strip.current.clientWidth - open.offsetWidth) / 2 });
+  }, [value]);
   return (
-    <div role="group" aria-label={label} className={`${classes.tabs} no-print`}>
+    <div ref={strip} role="group" aria-label={label} className={`${classes.tabs} no-print`}>
       {tabs.map((tab) => (
         <button
           key={tab.value}

@@ -41,6 +41,12 @@ export const queryClient = new QueryClient({
 export async function refresh(isStale = () => true) {
   // A static query is never fetched again, so cancelling one would leave it loading for ever.
   const filters = { predicate: (/** @type {Query} */ query) => !query.isStatic() && isStale(query) };
+  // Cancelling a further page would swallow the click that asked for it.
+  const paging = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: 'fetching' })
+    .filter(({ state }) => state.fetchMeta?.fetchMore);
+  await Promise.allSettled(paging.map(({ promise }) => promise));
   await queryClient.cancelQueries(filters);
   await queryClient.invalidateQueries(filters);
 }
