@@ -1,4 +1,4 @@
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 const READ_CHUNK_BYTES = 512 * 1024;
@@ -23,7 +23,14 @@ export const createLocalStorage = (root) => ({
     if (created) await Promise.all([flush(root), flush(dirname(root))]);
   },
   async read(key, range) {
-    return (await open(join(root, key))).createReadStream({ ...range, highWaterMark: READ_CHUNK_BYTES });
+    const path = join(root, key);
+    // Told where the file ends, the stream allocates no more than it reads.
+    const end = range?.end ?? Math.max(0, (await stat(path)).size - 1);
+    return (await open(path)).createReadStream({
+      start: range?.start ?? 0,
+      end,
+      highWaterMark: READ_CHUNK_BYTES,
+    });
   },
   remove: (key) => rm(join(root, key), { force: true }),
   removeCompany: (companyId) => rm(join(root, companyId), { recursive: true, force: true }),

@@ -76,7 +76,7 @@ export function createRouter(app, ctx) {
       ...(REVALIDATED.has(route) && { onSend: revalidate }),
       config: {
         ...route,
-        swaggerTransform: ({ url }) => ({ url, schema: describeRoute(route, Params, status) }),
+        swaggerTransform: () => ({ url: route.path, schema: describeRoute(route, Params, status) }),
       },
       async handler(request, reply) {
         const credential = /** @type {Credential} */ (admit(request, route));
