@@ -335,15 +335,19 @@ call allow_own_guest('delivery_events', 'select');
 create policy guest_insert on delivery_events for insert with check (
   kind in ('opened', 'acknowledged') and membership_id = any ((select guest_membership_ids())::uuid[]));
 
-create policy recipients on documents for select using (exists (
-  select from deliveries d
-  where d.document_id = documents.id and d.state <> 'removed'
-    and d.membership_id = any ((select guest_membership_ids())::uuid[])));
-create policy recipients on document_versions for select using (exists (
-  select from deliveries d join delivery_events e using (document_id, membership_id)
-  where d.document_id = document_versions.document_id and d.state <> 'removed'
-    and d.membership_id = any ((select guest_membership_ids())::uuid[])
-    and e.kind = 'sent' and e.version = document_versions.version));
+-- Each looks up one delivery by its whole key. `membership_id = any (...)` would read all of a document's
+-- recipients, for hosts too, and EXISTS may be planned as a hash of all of a guest's deliveries.
+create policy recipients on documents for select using (
+  company_id = any ((select guest_company_ids())::uuid[]) and (
+    select true from deliveries d
+    where d.document_id = documents.id and d.state <> 'removed' and d.membership_id
+      = (select guest_membership_ids())[array_position((select guest_company_ids()), documents.company_id)]));
+create policy recipients on document_versions for select using (
+  company_id = any ((select guest_company_ids())::uuid[]) and (
+    select true from deliveries d join delivery_events e using (document_id, membership_id)
+    where d.document_id = document_versions.document_id and d.state <> 'removed' and d.membership_id
+      = (select guest_membership_ids())[array_position((select guest_company_ids()), document_versions.company_id)]
+      and e.kind = 'sent' and e.version = document_versions.version limit 1));
 
 create function delivery_json(item text, user_id text, read_at timestamptz) returns text language sql stable
   return item

@@ -141,6 +141,7 @@ test('a malformed publication names the field', async () => {
     ['membershipIds', '[oops'],
     ['membershipIds', []],
     ['membershipIds', [guest.id, outsider.id]],
+    ['membershipIds', [guest.id, guest.organisationId]],
     ['membershipIds', Array.from({ length: 10_001 }, () => randomUUID())],
     ['organisationIds', [outsider.organisationId]],
     ['validUntil', '2027-02-30'],

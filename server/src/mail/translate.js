@@ -14,11 +14,20 @@ export function catalogueOf(language) {
   return /** @type {Record<string, string>} */ (Object.assign({}, ...files));
 }
 
-const catalogues = Object.fromEntries(LANGUAGES.map((language) => [language, catalogueOf(language)]));
+/** @param {Language} language */
+const compile = (language) =>
+  Object.fromEntries(
+    Object.entries(catalogueOf(language)).map(([key, message]) => [
+      key,
+      new IntlMessageFormat(message, language),
+    ]),
+  );
+
+const messages = Object.fromEntries(LANGUAGES.map((language) => [language, compile(language)]));
 
 /**
  * @param {Language | null | undefined} language English when unknown.
  * @returns {Translate}
  */
 export const translator = (language) => (key, values) =>
-  String(new IntlMessageFormat(catalogues[language ?? 'en'][key], language ?? 'en').format(values));
+  String(messages[language ?? 'en'][key].format(values));

@@ -63,10 +63,10 @@ function assertWithinLimit(count) {
  */
 export async function resolveRecipients(tx, companyId, { membershipIds, organisationIds }) {
   const guests = await queries.findGuests(tx, companyId, membershipIds, organisationIds);
-  const found = new Set(guests.flatMap(({ id, organisationId }) => [id, organisationId]));
   const ids = guests.map(({ id }) => id);
-  const stranger = membershipIds.find((id) => !found.has(id));
-  const empty = organisationIds.find((id) => !found.has(id));
+  const [present, organisations] = [new Set(ids), new Set(guests.map((guest) => guest.organisationId))];
+  const stranger = membershipIds.find((id) => !present.has(id));
+  const empty = organisationIds.find((id) => !organisations.has(id));
   if (stranger)
     throw new Refusal(
       'invalid_request',
