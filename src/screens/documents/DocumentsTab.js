@@ -4,15 +4,7 @@ import { View } from 'react-native';
 import { EmptyState, makeStyles, useT } from '../../components';
 import { selectDocuments } from '../../store/documents/selectors';
 import { useAppSelector } from '../../store/hooks';
-import {
-  CompanyScreen,
-  useAppNavigation,
-  useMembership,
-  useParams,
-  useRefresh,
-  useSlot,
-  useWide,
-} from '../shared';
+import { CompanyScreen, useAppNavigation, useMembership, useParams, useRefresh, useWide } from '../shared';
 import { DocumentList } from './DocumentList';
 import { DocumentPane } from './DocumentViewer';
 
@@ -26,7 +18,6 @@ export function DocumentsTab() {
   const hasDocuments = useAppSelector((state) => selectDocuments(state, companyId).length > 0);
   const isSplit = isWide && (hasDocuments || Boolean(open));
   const refresh = useRefresh();
-  const actions = useSlot('documentsActions');
 
   const onOpen = useCallback(
     (/** @type {string} */ documentId) =>
@@ -43,16 +34,7 @@ export function DocumentsTab() {
   }, [navigation, isWide, open, isFocused, onOpen]);
 
   return (
-    <CompanyScreen
-      scroll={false}
-      title={t('documents.title')}
-      actions={
-        <>
-          {actions({})}
-          {refresh.button}
-        </>
-      }
-    >
+    <CompanyScreen scroll={false} title={t('documents.title')} actions={refresh.button}>
       <View style={styles.panes}>
         <View style={isSplit ? styles.list : styles.fill}>
           <DocumentList

@@ -48,7 +48,6 @@ export function ViewerBody({ opened, isEarlier }) {
   return (
     <>
       <ScrollView tabIndex={0} style={styles.top}>
-        <Header document={document} />
         {isSuperseded && latest && (
           <Banner
             flush
@@ -58,6 +57,7 @@ export function ViewerBody({ opened, isEarlier }) {
           />
         )}
         {notices({ document })}
+        <Header document={document} />
       </ScrollView>
       <View style={styles.sides}>
         <IndexTabs
