@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 /** @param {Element} cell */
@@ -17,12 +17,38 @@ function sortCells(list) {
   }
 }
 
+/** The size of a cell that has never been in sight. */
+const GUESSED_SIZE = { clientWidth: 400, clientHeight: 100 };
+
+/**
+ * What FlashList measures in place of the cell. On a screen behind another a browser gives every cell no
+ * height, and the list would draw all its rows to fill the space, so a hidden cell keeps the size it had.
+ * @param {import('react').RefObject<HTMLDivElement | null>} content
+ */
+function sizeOf(content) {
+  let last = GUESSED_SIZE;
+  function measure() {
+    const cell = content.current?.parentElement;
+    if (cell?.clientWidth) last = { clientWidth: cell.clientWidth, clientHeight: cell.clientHeight };
+    return last;
+  }
+  return {
+    get clientWidth() {
+      return measure().clientWidth;
+    },
+    get clientHeight() {
+      return measure().clientHeight;
+    },
+  };
+}
+
 /**
  * FlashList reuses its cells in any order, but a browser's Tab key and screen reader follow the markup.
- * @param {import('react-native').ViewProps & { index: number }} props
+ * @param {import('react-native').ViewProps & { index: number, ref?: import('react').Ref<object> }} props
  */
-export function OrderedCell({ index, children, ...cell }) {
+export function OrderedCell({ index, children, ref, ...cell }) {
   const content = useRef(/** @type {HTMLDivElement | null} */ (null));
+  useImperativeHandle(ref, () => sizeOf(content), []);
   useLayoutEffect(() => {
     const list = content.current?.parentElement?.parentElement;
     if (list) sortCells(list);
