@@ -1,5 +1,6 @@
 import { ErrorReply, ERROR_STATUS } from '@shared-compliance/contract/errors';
 import { REQUEST_TIMEOUT_MS } from '@shared-compliance/contract/limits';
+import { REVALIDATED } from '@shared-compliance/contract/revalidated';
 import { pathOf } from '@shared-compliance/contract/route';
 import axios from 'axios';
 import { failure, success } from '../outcome';
@@ -42,6 +43,8 @@ export function createApi({ serverUrl, timeoutMs = REQUEST_TIMEOUT_MS }) {
   let sessionToken = null;
   /** @type {number | null} */
   let clockOffsetMs = null;
+  /** This session's last reply from each revalidated address. @type {Map<string, { etag: string, outcome: Outcome<unknown> }>} */
+  let replies = new Map();
 
   /**
    * @template {Route} R
@@ -64,6 +67,7 @@ export function createApi({ serverUrl, timeoutMs = REQUEST_TIMEOUT_MS }) {
     /** @param {string | null} token */
     setToken(token) {
       sessionToken = token;
+      replies = new Map();
     },
     /** The server's clock minus the device's, or null before the first reply. */
     clockOffsetMs: () => clockOffsetMs,
@@ -76,6 +80,10 @@ export function createApi({ serverUrl, timeoutMs = REQUEST_TIMEOUT_MS }) {
      */
     async call(route, input = {}) {
       const { url, headers } = locate(route, input);
+      // A reply that outlives its session lands in that session's map.
+      const held = replies;
+      const last = held.get(url);
+      if (last) headers['If-None-Match'] = last.etag;
       try {
         const response = await http.request({
           method: route.method,
@@ -85,7 +93,9 @@ export function createApi({ serverUrl, timeoutMs = REQUEST_TIMEOUT_MS }) {
           data: route.method === 'GET' || route.method === 'DELETE' ? input.body : (input.body ?? {}),
           timeout: timeoutMs,
         });
-        const outcome = interpret(route, response);
+        const outcome = response.status === 304 ? last?.outcome : interpret(route, response);
+        const { etag } = response.headers;
+        if (outcome?.ok && etag && REVALIDATED.has(route)) held.set(url, { etag, outcome });
         const serverTime = Date.parse(response.headers.date);
         if (outcome && serverTime) clockOffsetMs = serverTime - Date.now();
         return /** @type {Outcome<Parsed<R, 'reply'>>} */ (outcome ?? failure('offline'));
