@@ -5,7 +5,7 @@ import { launchOptions } from './support/chromium.mjs';
 export default defineConfig({
   testMatch: '**/*.spec.mjs',
   outputDir: 'test-results',
-  workers: 1,
+  workers: 2,
   timeout: 240_000,
   expect: { timeout: 45_000 },
   forbidOnly: Boolean(process.env.CI),

@@ -17,8 +17,7 @@ for (const platform of ['ios', 'android']) {
   test(`the ${platform} bundle exports, and its Hermes bytecode is at most 6.0 MB`, async (t) => {
     const folder = temporaryFolder();
     const output = join(folder, 'export');
-    // As in a release build, the debug tables go to a source map and not into the bytecode.
-    const options = ['--source-maps', '--platform', platform, '--output-dir', output, '--max-workers', '2'];
+    const options = ['--platform', platform, '--output-dir', output, '--max-workers', '2'];
     // Metro keeps its cache in TMPDIR, and would otherwise reuse files built with other settings.
     await expo(['export', ...options, ...(hasCompiler ? [] : ['--no-bytecode'])], ROOT, {
       ...SETTINGS,
