@@ -9,34 +9,19 @@
  *   endsSession     succeeding ends the caller's session
  */
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
 import { after, test } from 'node:test';
 import { pathOf } from '@shared-compliance/contract/route';
+import { cases, createScene, keepingSessions, keyOf } from './routes/scene.js';
 import { startTestServer } from './support/server.js';
-
-const folder = new URL('./isolation/', import.meta.url);
-const modules = await Promise.all(readdirSync(folder).map((name) => import(new URL(name, folder))));
-const cases = Object.assign({}, ...modules.map((module) => module.cases));
 
 const server = await startTestServer();
 after(() => server.close());
 const { world } = server;
 
-const secret = 'confidential7731';
-const company = await world.createCompany();
-const guest = await world.addGuest(company, {
-  displayName: `Buyer ${secret}`,
-  organisation: `Retail ${secret}`,
-});
-const colleague = await world.addGuest(company);
-const revoked = await world.addGuest(company);
-const document = await world.publish(company, [guest, revoked], { title: `Report ${secret}` });
+const scene = await createScene(server);
+const { secret, company, guest, colleague, revoked, document } = scene;
 const rival = await world.createCompany({ name: 'Rival' });
 const outsider = await world.addGuest(rival);
-
-const scene = { server, world, secret, company, guest, colleague, revoked, document };
-for (const module of modules) Object.assign(scene, await module.prepare?.(scene));
-await world.revoke(company, revoked);
 
 const PEOPLE = {
   'no one': {},
@@ -55,19 +40,6 @@ const ENTITLED = {
   session: ['the guest', 'the host'],
   operator: ['the operator'],
 };
-
-/** Makes a session last through a call that would end it. */
-async function keepingSessions(work) {
-  const [{ saved }] = await server.sql('select json_agg(s)::text as saved from sessions s');
-  const result = await work();
-  await server.sql(
-    'insert into sessions select * from json_populate_recordset(null::sessions, $1) on conflict do nothing',
-    [saved],
-  );
-  return result;
-}
-
-const keyOf = (route) => `${route.method} ${route.path}`;
 
 test('every route has a case, and every case a route', () => {
   assert.deepEqual(Object.keys(cases).sort(), server.routes.map(keyOf).sort());
@@ -93,7 +65,7 @@ for (const route of server.routes.filter((route) => cases[keyOf(route)])) {
     const path = `${pathOf(route, params)}?${new URLSearchParams(query)}`;
     const send = (name) => {
       const attempt = () => world.request(route.method, path, { ...payload, token: PEOPLE[name].token });
-      return rule.endsSession ? keepingSessions(attempt) : attempt();
+      return rule.endsSession ? keepingSessions(server, attempt) : attempt();
     };
 
     const entitled = ENTITLED[route.access];

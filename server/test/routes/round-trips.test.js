@@ -41,7 +41,12 @@ const [fewer, more] = [await createScene(server), await createScene(server)];
 await growScene(fewer, 60);
 await growScene(more, 90);
 
-const ONE_TRIP = ['GET /companies/:id/documents', 'POST /documents/:id/read', 'POST /threads/:id/messages'];
+const ONE_TRIP = [
+  'GET /companies/:id/documents',
+  'POST /documents/:id/read',
+  'GET /threads/:id/messages',
+  'POST /threads/:id/messages',
+];
 // It answers before it looks the address up, so its statements race with the reply.
 const UNCOUNTED = ['POST /auth/link'];
 

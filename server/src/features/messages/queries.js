@@ -4,7 +4,6 @@ import sql, { raw } from 'sql-template-tag';
  * @import { Scope } from '@shared-compliance/contract/auth'
  * @import { Message, Sending } from '@shared-compliance/contract/messages'
  * @import { CallerTx, Credential, Database, Tx } from '../../db/database.js'
- * @typedef {{ companyId: string, generation: string, lastSeq: number, readSeq: number }} ThreadState
  */
 
 /** The columns in which one side keeps how far it has read. @param {Scope} side */
@@ -17,20 +16,22 @@ export const storeMessage = (db, credential, { threadId, clientId, body }) =>
     (entrance) => sql`select * from send_message(${entrance}, ${threadId}, ${clientId}, ${body})`,
   );
 
-/** Every guest membership has a feed, whose epoch a restore changes. @param {CallerTx} tx @param {string} threadId @returns {Promise<ThreadState | undefined>} */
-export const findThreadState = (tx, threadId) =>
-  tx.row(sql`
-    select f.company_id, f.epoch || '.' || coalesce(t.revision, 0) as generation,
-      coalesce(t.last_seq, 0) as last_seq, coalesce(${columnsOf(tx.caller.scope).readSeq}, 0) as read_seq
-    from feeds f left join threads t using (membership_id) where f.membership_id = ${threadId}`);
+/**
+ * @param {Database} db @param {Credential} credential @param {string} threadId @param {number} limit
+ * @param {{ generation?: string, seq?: number, before?: number }} from
+ * @returns {Promise<{ items: string | null, generation: string, throughSeq: number, hasMore: boolean, reset: boolean,
+ *   readSeq: number }>}
+ */
+export const selectMessages = (db, credential, threadId, limit, { generation, seq, before }) =>
+  db.callAs(
+    credential,
+    (entrance) =>
+      sql`select * from page_messages(${entrance}, ${threadId}, ${limit}, ${generation}, ${seq}, ${before})`,
+  );
 
-/** @param {Tx} tx @param {string} threadId @param {number} afterSeq @param {number} throughSeq @returns {Promise<Message[]>} */
-export async function selectMessages(tx, threadId, afterSeq, throughSeq) {
-  const rows = await tx.rows(sql`
-    select message_json(m) as message from messages m
-    where membership_id = ${threadId} and seq > ${afterSeq} and seq <= ${throughSeq} order by seq`);
-  return rows.map((row) => row.message);
-}
+/** Every guest membership has a feed, even before its first message. @param {Tx} tx @param {string} threadId @returns {Promise<{ companyId: string } | undefined>} */
+export const findThread = (tx, threadId) =>
+  tx.row(sql`select company_id from feeds where membership_id = ${threadId}`);
 
 /** Holds senders off, so that the next statement sees every message. @param {Tx} tx @param {string} threadId */
 export const lockThread = (tx, threadId) =>

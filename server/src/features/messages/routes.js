@@ -4,7 +4,7 @@ import { pageOfMessages, readThrough, send, threadWith } from './service.js';
 /** @param {import('../../http/router.js').Router} router @param {import('../../context.js').Context} ctx */
 export function messageRoutes({ handle, transact }, ctx) {
   transact(getThread, async (tx, { params }) => threadWith(tx, params.id));
-  transact(listMessages, (tx, { params, query }) => pageOfMessages(tx, params.id, query));
+  handle(listMessages, ({ credential, params, query }) => pageOfMessages(ctx, credential, params.id, query));
   handle(postMessage, ({ credential, params, body }) =>
     send(ctx, credential, { ...body, threadId: params.id }),
   );

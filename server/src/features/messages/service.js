@@ -51,13 +51,6 @@ export const threadWith = ({ caller }, companyId) => ({
   guestUserId: /** @type {string} */ (caller.userId),
 });
 
-/** @param {CallerTx} tx @param {string} threadId */
-async function stateOf(tx, threadId) {
-  const state = await queries.findThreadState(tx, threadId);
-  if (!state) throw noSuchThread();
-  return state;
-}
-
 /** @param {string} cursor */
 function readCursor(cursor) {
   const [, generation, seq] = /^([\da-f-]{36}\.\d+)_(\d{1,9})$/.exec(cursor) ?? [];
@@ -65,33 +58,35 @@ function readCursor(cursor) {
   return { generation, seq: Number(seq) };
 }
 
-/**
- * A thread's numbers have no gaps, so any page is a range of them and costs the same however long the thread.
- * @param {CallerTx} tx @param {string} threadId @param {{ since?: string, before?: string, limit: number }} query
- */
-export async function pageOfMessages(tx, threadId, { since, before, limit }) {
-  const from = since ? readCursor(since) : undefined;
-  const { generation, lastSeq, readSeq } = await stateOf(tx, threadId);
-  const reset = from !== undefined && (from.generation !== generation || from.seq > lastSeq);
+/** Beyond the last message of any thread. */
+const LATEST = 2 ** 31 - 1;
 
-  let afterSeq = from && !reset ? from.seq : 0;
-  let throughSeq = Math.min(afterSeq + limit, lastSeq);
-  if (before) {
-    throughSeq = before === 'latest' ? lastSeq : Math.max(0, Math.min(Number(before) - 1, lastSeq));
-    afterSeq = Math.max(0, throughSeq - limit);
-  }
-  return {
-    items: afterSeq < throughSeq ? await queries.selectMessages(tx, threadId, afterSeq, throughSeq) : [],
-    cursor: `${generation}_${throughSeq}`,
-    hasMore: throughSeq < lastSeq,
-    reset,
-    readSeq,
-  };
+/**
+ * A MessagePage as JSON text, since the database has rendered its items.
+ * @param {Context} ctx @param {Credential} credential @param {string} threadId
+ * @param {{ since?: string, before?: string, limit: number }} query
+ */
+export async function pageOfMessages({ db }, credential, threadId, { since, before, limit }) {
+  const from = before
+    ? { before: before === 'latest' ? LATEST : Number(before) }
+    : since
+      ? readCursor(since)
+      : {};
+  const { items, generation, throughSeq, ...rest } = await queries.selectMessages(
+    db,
+    credential,
+    threadId,
+    limit,
+    from,
+  );
+  const tail = JSON.stringify({ cursor: `${generation}_${throughSeq}`, ...rest });
+  return `{"items":[${items ?? ''}],${tail.slice(1)}`;
 }
 
 /** @param {Context} ctx @param {CallerTx} tx @param {string} threadId @param {number} seq */
 export async function readThrough({ live }, tx, threadId, seq) {
-  const { companyId } = await stateOf(tx, threadId);
+  const thread = await queries.findThread(tx, threadId);
+  if (!thread) throw noSuchThread();
   const moved = await queries.advanceRead(tx, threadId, seq);
-  if (moved && tx.caller.scope === 'host') live.changed(tx, companyId, 'messages');
+  if (moved && tx.caller.scope === 'host') live.changed(tx, thread.companyId, 'messages');
 }
