@@ -44,8 +44,13 @@ const writes = server.routes.filter(
   ({ method, access }) => method !== 'GET' && ['host', 'session'].includes(access),
 );
 
+/** Only the host's own, since jobs such as erasure add entries at any moment. */
 const entries = async () =>
-  (await server.sql('select count(*) from audit_log where company_id = $1', [scene.company.id]))[0].count;
+  (
+    await server.sql('select count(actor_membership_id) from audit_log where company_id = $1', [
+      scene.company.id,
+    ])
+  )[0].count;
 
 async function entriesAdded(send) {
   const before = await entries();
