@@ -1,8 +1,8 @@
 import { uniqueEmail } from '../../server/test/support/index.js';
 import { appOn, expect, test } from '../support/app.mjs';
 
-async function askForLink({ page, button, heading }, email) {
-  await page.goto('/app/');
+async function askForLink({ page, button, heading }, email, address = '/app/') {
+  await page.goto(address);
   await page.getByLabel('E-mail').fill(email);
   await button('Send sign-in link').click();
   await expect(heading('Check your e-mail')).toBeVisible();
@@ -92,6 +92,24 @@ test('the code signs in after a wrong try, and leads to the address that was fir
 
   await expect(app.heading('Migration test')).toBeVisible();
   await app.expectInk();
+});
+
+test('the mailed link, in a tab of its own, leads to the address that was first opened', async ({
+  app,
+  page,
+  context,
+  world,
+}) => {
+  const { company, guest } = await inviteSomeone(world);
+  const document = await world.publish(company, [guest], { title: 'Migration test' });
+  const address = `/app/c/${company.id}/documents/${document.id}`;
+  await askForLink(app, guest.email, address);
+
+  const mailed = appOn(await context.newPage(), world);
+  await mailed.page.goto((await world.awaitSignInMail(guest.email)).link);
+  await expect(mailed.heading('Migration test')).toBeVisible();
+  await expect(mailed.page).toHaveURL(address);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(document.id);
 });
 
 test('scenario: a mail scanner fetches and loads the link, and the guest is still signed in by it', async ({

@@ -9,7 +9,7 @@ import { selectLanguage } from '../../store/preferences/selectors';
 import { reportError } from '../../store/reportError';
 import { selectSessionStatus, selectUser } from '../../store/session/selectors';
 import { startApp } from '../../store/session/start';
-import { replaceAddress, setPageLanguage } from '../shared/platform';
+import { forgetAddress, keepAddress, replaceAddress, setPageLanguage } from '../shared/platform';
 import { FeaturesContext, useSlot } from '../shared/slots';
 import { LinkWhileSignedIn } from '../sign-in/LinkWhileSignedIn';
 import { SignIn } from '../sign-in/SignIn';
@@ -37,7 +37,12 @@ function Session() {
   const [fromStart, setFromStart] = useState(false);
 
   useEffect(() => {
+    if (status === 'signedOut') keepAddress();
+  }, [status]);
+
+  useEffect(() => {
     if (!isSignedIn) return;
+    forgetAddress();
     // Where one guest was is no business of the next.
     return () => {
       setFromStart(true);

@@ -6,6 +6,7 @@
  *     /app/c/:companyId/<a tab's or page's path>
  */
 import { findFocusedRoute, getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { keptAddress } from '../shared/platform';
 import { isWide } from '../shared/useWide';
 import { PAGES, TABS } from './features';
 
@@ -39,7 +40,8 @@ export const linking = {
   config,
   // A document has one address, whether it opens on a screen of its own or beside the list.
   getStateFromPath(path, options) {
-    const local = path.replace(/^\/?app(\/|$)/, '/');
+    const wanted = path.includes('sign-in') ? (keptAddress() ?? HOME_PATH) : path;
+    const local = wanted.replace(/^\/?app(\/|$)/, '/');
     const state = getStateFromPath(
       isWide() ? local.replace(/\/documents\/([^/?]+)$/, '/documents?open=$1') : local,
       options,

@@ -6,6 +6,14 @@ export const useNewRelease = () => null;
 /** @param {string} _path */
 export function replaceAddress(_path) {}
 
+/** Notes the address for a sign-in link to return to, since a mailed link opens in a tab of its own. */
+export function keepAddress() {}
+
+/** Gives the address that was noted. @returns {string | null} */
+export const keptAddress = () => null;
+
+export function forgetAddress() {}
+
 /** @param {string} _locale */
 export function setPageLanguage(_locale) {}
 

@@ -38,6 +38,20 @@ export const useNewRelease = () =>
 /** @type {typeof import('./platform').replaceAddress} */
 export const replaceAddress = (path) => history.replaceState(null, '', path);
 
+const KEPT_ADDRESS = 'address-before-sign-in';
+
+/** @type {typeof import('./platform').keepAddress} */
+export function keepAddress() {
+  const { pathname, search } = location;
+  if (!pathname.includes('sign-in')) localStorage.setItem(KEPT_ADDRESS, pathname + search);
+}
+
+/** @type {typeof import('./platform').keptAddress} */
+export const keptAddress = () => localStorage.getItem(KEPT_ADDRESS);
+
+/** @type {typeof import('./platform').forgetAddress} */
+export const forgetAddress = () => localStorage.removeItem(KEPT_ADDRESS);
+
 /** @type {typeof import('./platform').setPageLanguage} */
 export function setPageLanguage(locale) {
   document.documentElement.lang = locale;
