@@ -222,6 +222,15 @@ test.describe('at a desk', () => {
     await app.button('Second report').click();
     await expect(page).toHaveURL(`/app/c/${supplier.company.id}/documents/${id}`);
 
+    await page.goBack();
+    await expect(app.pages.getByText('First report')).toBeVisible();
+    await page.goBack();
+    await expect(app.text('Choose a document to read it here')).toBeVisible();
+    await page.goForward();
+    await expect(app.pages.getByText('First report')).toBeVisible();
+    await page.goForward();
+    await expect(app.pages.getByText('Second report')).toBeVisible();
+
     await page.reload();
     await expect(app.pages.getByText('Second report')).toBeVisible();
     await expect(app.button('Second report')).toHaveAttribute('aria-current', 'true');

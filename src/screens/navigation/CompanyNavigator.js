@@ -14,6 +14,7 @@ import { useWide } from '../shared/useWide';
 import { PAGES, TABS } from './features';
 import { STACK_OPTIONS } from './options';
 import { TabBar } from './TabBar';
+import { withOpenAsStep } from './tabRouter';
 
 const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -23,6 +24,7 @@ function Tabs() {
   return (
     <Tab.Navigator
       backBehavior={TAB_BACK_BEHAVIOUR}
+      UNSTABLE_router={TAB_BACK_BEHAVIOUR === 'fullHistory' ? withOpenAsStep : undefined}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition: useWide() ? 'left' : 'bottom' }}
     >
