@@ -3,7 +3,7 @@ import { Badge, Badges, CompanyLogo, EmptyState, Row, Screen, Sheet, space, useT
 import { selectCompaniesStatus, selectMemberships } from '../../store/companies/selectors';
 import { companyChosen } from '../../store/companies/slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { useAppNavigation, useRefresh, useSlot } from '../shared';
+import { hasUnread, useAppNavigation, useRefresh, useSlot } from '../shared';
 import { StatusBanners } from '../shared/StatusBanners';
 import { SignOutButton } from './SignOutButton';
 import { Start } from './Start';
@@ -47,6 +47,24 @@ function CompanyRow({ membership }) {
   );
 }
 
+/** About as many rows as a small phone shows at once. */
+const ONE_SCREEN = 6;
+
+/**
+ * A long list leads with the companies that have sent something, which would otherwise be out of sight.
+ * @param {import('@shared-compliance/contract/companies').GuestMembership[]} memberships
+ */
+function sectionsOf(memberships) {
+  const withNews = memberships.filter(hasUnread);
+  const others = memberships.filter((membership) => !hasUnread(membership));
+  return memberships.length > ONE_SCREEN && withNews.length > 0 && others.length > 0
+    ? [
+        { title: 'companies.withNews', rows: withNews },
+        { title: 'companies.others', rows: others },
+      ]
+    : [{ title: 'companies.choose', rows: memberships }];
+}
+
 export function CompanyPicker() {
   const t = useT();
   const memberships = useAppSelector(selectMemberships);
@@ -65,14 +83,20 @@ export function CompanyPicker() {
       {memberships.length === 0 ? (
         <EmptyState icon="mail" title={t('companies.none')} message={t('companies.noneHelp')} />
       ) : (
-        <Sheet title={t('companies.choose')} note={t('companies.separate')}>
-          {memberships.map((membership) => (
-            <CompanyRow key={membership.id} membership={membership} />
-          ))}
-        </Sheet>
+        sectionsOf(memberships).map(({ title, rows }, index, { length }) => (
+          <Sheet
+            key={title}
+            title={t(title)}
+            note={index === length - 1 ? t('companies.separate') : undefined}
+          >
+            {rows.map((membership) => (
+              <CompanyRow key={membership.id} membership={membership} />
+            ))}
+          </Sheet>
+        ))
       )}
-      {memberships.length === 0 && accountRows.length > 0 && <Sheet>{accountRows}</Sheet>}
       <SignOutButton />
+      {memberships.length === 0 && accountRows.length > 0 && <Sheet>{accountRows}</Sheet>}
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { CompanyLogo, Screen } from '../../components';
+import { Screen } from '../../components';
 import { useMembership } from './company';
+import { CompanySwitch } from './CompanySwitch';
 import { useAppNavigation } from './navigation';
 import { useSlot } from './slots';
 import { StatusBanners } from './StatusBanners';
@@ -21,7 +22,7 @@ export function CompanyScreen({ banner, ...screen }) {
   return (
     <Screen
       overline={company.name}
-      leading={<CompanyLogo name={company.name} uri={company.logoUrl} size={40} />}
+      leading={<CompanySwitch />}
       onBack={isTab ? undefined : () => navigation.goBack()}
       aboveTabs={isTab && !isWide}
       banner={

@@ -10,3 +10,6 @@ export function useMembership() {
   if (!membership) throw new Error('useMembership needs an open company');
   return membership;
 }
+
+/** @param {import('@shared-compliance/contract/companies').GuestMembership} membership */
+export const hasUnread = ({ unreadDocuments, unreadMessages }) => unreadDocuments + unreadMessages > 0;
