@@ -65,7 +65,11 @@
     </style>
   </head>
   <body>
-    <noscript>This app needs JavaScript.</noscript>
+    <noscript
+      ><p>This app needs JavaScript.</p>
+      <p lang="de">Diese App benötigt JavaScript.</p>
+      <p lang="zh-CN">此应用需要启用 JavaScript。</p></noscript
+    >
     <div id="root"></div>
   </body>
 </html>

@@ -49,6 +49,7 @@ const useStyles = makeStyles(({ colors, tones }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
+    maxWidth: '100%',
     minHeight: 48,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,

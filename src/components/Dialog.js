@@ -1,8 +1,11 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './Text';
 import { makeStyles, radius, space } from './theme';
+
+/** Below this width two buttons may not fit on a line, so they stack with the main one on top. */
+const SIDE_BY_SIDE_FROM = 480;
 
 /**
  * A modal sheet, shown for as long as it is rendered. `Alert` would do nothing in a browser.
@@ -12,6 +15,8 @@ import { makeStyles, radius, space } from './theme';
 export function Dialog({ title, onClose, children, actions }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width < SIDE_BY_SIDE_FROM * fontScale;
   return (
     <Modal
       transparent
@@ -28,7 +33,7 @@ export function Dialog({ title, onClose, children, actions }) {
                 {title}
               </Text>
               {children}
-              <View style={styles.actions}>{actions}</View>
+              <View style={[styles.actions, isStacked ? styles.stacked : styles.sideBySide]}>{actions}</View>
             </ScrollView>
           </View>
         </View>
@@ -50,11 +55,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.corner,
   },
   content: { gap: space.md, padding: space.xl },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    gap: space.sm,
-    marginTop: space.md,
-  },
+  actions: { gap: space.sm, marginTop: space.md },
+  stacked: { flexDirection: 'column-reverse' },
+  sideBySide: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
 }));

@@ -35,6 +35,19 @@ function codeSize(code, width) {
   return { fontSize, lineHeight: Math.ceil(fontSize * 1.15), letterSpacing: fontSize * CODE_SPACING_EM };
 }
 
+const NAME_SIZE = { least: 22, most: 32 };
+const NAME_LETTER_EM = 0.62;
+/** What stands above the code is already large, and must not push it off the screen. */
+const MAX_SCALE = 1.3;
+
+/** As large as keeps its longest word whole. @param {string} name @param {number} width */
+function nameSize(name, width) {
+  const letters = Math.max(...name.split(/[\s-]/).map((word) => word.length));
+  const fitting = Math.floor(width / (letters * NAME_LETTER_EM));
+  const fontSize = Math.max(NAME_SIZE.least, Math.min(NAME_SIZE.most, fitting));
+  return { fontSize, lineHeight: Math.ceil(fontSize * 1.18) };
+}
+
 /**
  * @typedef {object} PassCardProps
  * @property {'off' | 'armed' | 'arrived' | 'ended'} state
@@ -57,17 +70,22 @@ export function PassCard({ state, name, organisation, companyName, siteName, dat
     <View>
       <View role="status" style={[styles.tab, band]}>
         <Icon name={icon} size={18} color="paper" />
-        <Text variant="heading" weight="bold" style={[ON_TONE, styles.shrink]}>
+        <Text
+          variant="heading"
+          weight="bold"
+          maxFontSizeMultiplier={MAX_SCALE}
+          style={[ON_TONE, styles.shrink]}
+        >
           {t(`pass.state.${state}`)}
         </Text>
       </View>
       <View style={styles.card}>
         <View style={[styles.edge, band]} />
         <View accessible style={styles.part}>
-          <Text variant="title" style={[INK, styles.name]}>
+          <Text variant="title" allowFontScaling={false} style={[INK, nameSize(name, width - 2 * space.lg)]}>
             {name}
           </Text>
-          <Text variant="heading" weight="regular" style={INK}>
+          <Text variant="heading" weight="regular" maxFontSizeMultiplier={MAX_SCALE} style={INK}>
             {organisation}
           </Text>
         </View>
@@ -150,7 +168,6 @@ const styles = StyleSheet.create({
   edge: { height: space.sm },
   part: { gap: 2, paddingHorizontal: space.lg, paddingVertical: space.md },
   ruled: { borderTopWidth: 1, borderColor: colors.rule },
-  name: { fontSize: 32, lineHeight: 38 },
   code: { paddingHorizontal: space.md, paddingTop: space.md, paddingBottom: space.sm },
   centred: { textAlign: 'center' },
   noCode: { paddingTop: space.xl, paddingBottom: space.xl + space.xs },

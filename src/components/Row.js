@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { space } from './theme';
+import { colorOf, space, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
 /**
@@ -13,15 +13,18 @@ import { Touchable } from './Touchable';
  * @property {import('react').ReactNode} [trailing] A chevron by default, on a row that can be pressed.
  * @property {import('react').ReactNode} [children] Shown under the detail, such as badges.
  * @property {boolean} [danger]
+ * @property {import('./theme').ColorName} [edge] The index tab down its side, in a document type's colour.
  */
 
 /**
  * One line of a sheet.
  * @param {RowLook & Omit<import('./Touchable').TouchableProps, 'children'>} props
  */
-export function Row({ title, detail, icon, leading, trailing, children, danger, style, ...touch }) {
+export function Row({ title, detail, icon, leading, trailing, children, danger, edge, style, ...touch }) {
+  const theme = useTheme();
   const content = (
     <>
+      {edge && <View style={[styles.edge, { backgroundColor: colorOf(theme, edge) }]} />}
       {icon ? <Icon name={icon} color={danger ? 'danger' : 'accent'} /> : leading}
       <View style={styles.text}>
         <Text color={danger ? 'danger' : 'ink'} weight={detail || children ? 'semibold' : undefined}>
@@ -55,5 +58,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  edge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
   text: { flex: 1, gap: 2 },
 });

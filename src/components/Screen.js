@@ -23,7 +23,7 @@ export function Screen({ children, banner, footer, scroll = true, refreshControl
   const insets = useSafeAreaInsets();
   const bottom = aboveTabs ? 0 : insets.bottom;
   return (
-    <View style={styles.screen}>
+    <View role="main" style={styles.screen}>
       <Spine {...spine} />
       {banner}
       <View style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}>

@@ -60,5 +60,5 @@ export function TextField({ control, name, label, invalidMessage, hint, ...rest 
 const styles = StyleSheet.create({
   field: { gap: space.sm },
   note: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  noteText: { flex: 1 },
+  noteText: { flex: 1, minWidth: 0 },
 });

@@ -1,6 +1,7 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Rail } from './Rail';
 import { Text } from './Text';
-import { makeStyles, space } from './theme';
+import { space } from './theme';
 
 /**
  * @typedef {object} Moment
@@ -13,17 +14,13 @@ import { makeStyles, space } from './theme';
 
 /** Moments down a ruled line, with the current one filled in. @param {{ moments: Moment[] }} props */
 export function Timeline({ moments }) {
-  const styles = useStyles();
   return (
     <View>
       {moments.map(({ title, note, lines, current, action }, index) => {
         const isLast = index === moments.length - 1;
         return (
           <View key={title} style={styles.moment}>
-            <View style={styles.rail}>
-              <View style={[styles.dot, current && styles.current]} />
-              {!isLast && <View style={styles.line} />}
-            </View>
+            <Rail isCurrent={current} isLast={isLast} />
             <View style={[styles.words, !isLast && styles.spaced]}>
               <Text variant="detail" weight="semibold">
                 {title}
@@ -43,20 +40,9 @@ export function Timeline({ moments }) {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   moment: { flexDirection: 'row', gap: space.md },
-  rail: { alignItems: 'center' },
-  dot: {
-    width: 12,
-    height: 12,
-    marginVertical: 4,
-    borderRadius: 6,
-    borderWidth: 2,
-    borderColor: colors.outline,
-  },
-  current: { borderColor: colors.accent, backgroundColor: colors.accent },
-  line: { flex: 1, width: 2, backgroundColor: colors.rule },
   words: { flex: 1 },
   spaced: { paddingBottom: space.md },
   action: { alignSelf: 'flex-start', marginTop: space.sm },
-}));
+});

@@ -14,6 +14,7 @@ export { Input } from './Input';
 export { useFormat, useT } from './intl';
 export { OrderedCell } from './OrderedCell';
 export { ProgressBar } from './ProgressBar';
+export { Rail } from './Rail';
 export { Record, RecordGrid } from './Record';
 export { Row } from './Row';
 export { Screen } from './Screen';

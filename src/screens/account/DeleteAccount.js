@@ -49,7 +49,7 @@ export function DeleteAccount() {
   const t = useT();
   const format = useFormat();
   const deletion = useAppSelector(selectDeletion);
-  const { keep } = useKeepAccount();
+  const keep = useKeepAccount();
   const [isAsking, setAsking] = useState(false);
   if (deletion) {
     const detail = t('account.pending.due', { date: format.date(deletion.dueAt) });
@@ -59,7 +59,7 @@ export function DeleteAccount() {
         title={t('account.pending.keep')}
         detail={detail}
         trailing={null}
-        onPress={keep}
+        onPress={keep.onPress}
       />
     );
   }

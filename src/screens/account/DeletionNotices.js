@@ -3,29 +3,18 @@ import { useState } from 'react';
 import { Banner, Button, Dialog, Text, useFormat, useT } from '../../components';
 import { keepAccount } from '../../store/account/deletion';
 import { selectDeletion } from '../../store/account/slice';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectEndReason } from '../../store/session/selectors';
-import { useOutcomeToast } from '../shared';
+import { useAction } from '../shared';
 
-export function useKeepAccount() {
-  const t = useT();
-  const dispatch = useAppDispatch();
-  const showOutcome = useOutcomeToast();
-  const [busy, setBusy] = useState(false);
-  async function keep() {
-    setBusy(true);
-    showOutcome(await dispatch(keepAccount()), t('account.pending.kept'));
-    setBusy(false);
-  }
-  return { keep, busy };
-}
+export const useKeepAccount = () => useAction(keepAccount, useT()('account.pending.kept'));
 
 /** Offers to cancel the request, to someone who signs in before it is carried out. */
 export function DeletionOffer() {
   const t = useT();
   const format = useFormat();
   const deletion = useAppSelector(selectDeletion);
-  const { keep, busy } = useKeepAccount();
+  const keep = useKeepAccount();
   const [isDismissed, setDismissed] = useState(false);
   if (!deletion || isDismissed) return null;
   const dismiss = () => setDismissed(true);
@@ -36,7 +25,7 @@ export function DeletionOffer() {
       actions={
         <>
           <Button variant="quiet" label={t('account.pending.proceed')} onPress={dismiss} />
-          <Button label={t('account.pending.keep')} busy={busy} onPress={keep} />
+          <Button label={t('account.pending.keep')} {...keep} />
         </>
       }
     >

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Banner, Button, EmptyState, Record, Row, Sheet, useT } from '../../components';
 import { checkPickedFile } from '../../store/evidence/fileCheck';
 import { useAppDispatch } from '../../store/hooks';
@@ -26,11 +27,14 @@ function Verdict({ file: { status, match, name, sha256 } }) {
   };
   return (
     <>
-      <EmptyState
-        {...LOOKS[status]}
-        title={t(`evidence.check.verdict.${status}`)}
-        message={t(`evidence.check.help.${status}`, values)}
-      />
+      {/* On its own it would fill a tall window, and push the file out of sight of its verdict. */}
+      <View>
+        <EmptyState
+          {...LOOKS[status]}
+          title={t(`evidence.check.verdict.${status}`)}
+          message={t(`evidence.check.help.${status}`, values)}
+        />
+      </View>
       {match && (
         <Sheet>
           {status === 'withdrawn' ? (

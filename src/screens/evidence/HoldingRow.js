@@ -1,6 +1,6 @@
 import { validityOf } from '@shared-compliance/contract/validity';
 import { View } from 'react-native';
-import { Badge, Badges, makeStyles, Row, space, Text, useFormat, useT, useTheme } from '../../components';
+import { Badge, Badges, makeStyles, Row, space, Text, useFormat, useT } from '../../components';
 import { VersionTimeline } from './VersionTimeline';
 
 /**
@@ -10,7 +10,6 @@ import { VersionTimeline } from './VersionTimeline';
 export function HoldingRow({ holding, asOf, timeZone, onOpen }) {
   const t = useT();
   const format = useFormat();
-  const { tones } = useTheme();
   const styles = useStyles();
   const {
     id,
@@ -28,8 +27,8 @@ export function HoldingRow({ holding, asOf, timeZone, onOpen }) {
   const on = (at) => ({ date: format.date(at, timeZone) });
 
   return (
-    <View style={[styles.record, { borderLeftColor: tones[type].text }]}>
-      <Row title={title} onPress={withdrawnAt ? undefined : () => onOpen(id, version)}>
+    <View style={styles.record}>
+      <Row edge={type} title={title} onPress={withdrawnAt ? undefined : () => onOpen(id, version)}>
         <Text variant="label" color={type}>
           {t(`documents.type.${type}`)}
         </Text>
@@ -62,7 +61,6 @@ export function HoldingRow({ holding, asOf, timeZone, onOpen }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   record: {
-    borderLeftWidth: 4,
     borderBottomWidth: 1,
     borderBottomColor: colors.rule,
     backgroundColor: colors.sheet,

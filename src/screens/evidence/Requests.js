@@ -53,7 +53,7 @@ function RequestRow({ request }) {
   }
 
   return (
-    <Row title={title} onPress={documentId ? () => go('Document', { documentId }) : undefined}>
+    <Row edge={type} title={title} onPress={documentId ? () => go('Document', { documentId }) : undefined}>
       <Text variant="label" color={type}>
         {t(`documents.type.${type}`)}
       </Text>

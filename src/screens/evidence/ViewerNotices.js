@@ -1,21 +1,18 @@
 import { awaitsAcknowledgement } from '@shared-compliance/contract/versions';
-import { useState } from 'react';
 import { Banner, useFormat, useT } from '../../components';
 import { selectIsOffline } from '../../store/connection/selectors';
 import { selectConfirmedAt } from '../../store/documents/selectors';
 import { acknowledge } from '../../store/evidence/history';
 import { useEvidence, useHistory } from '../../store/evidence/hooks';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { useOutcomeToast } from '../shared';
+import { useAppSelector } from '../../store/hooks';
+import { useAction } from '../shared';
 
 /** @import { ForDocument } from '../navigation/feature' */
 
 /** Stays until it is acknowledged. Without the history, as when offline, it can still say why. @param {ForDocument} props */
 function Correction({ document }) {
   const t = useT();
-  const dispatch = useAppDispatch();
-  const showOutcome = useOutcomeToast();
-  const [busy, setBusy] = useState(false);
+  const confirm = useAction(() => acknowledge(document), t('evidence.correction.done'));
   const { companyId, id, version, reason = '' } = document;
   const { history, failure } = useHistory(companyId, id);
 
@@ -27,18 +24,13 @@ function Correction({ document }) {
   const { versions } = history;
   if (!awaitsAcknowledgement(versions) || versions[versions.length - 1].version !== version) return null;
 
-  async function onPress() {
-    setBusy(true);
-    showOutcome(await dispatch(acknowledge(document)), t('evidence.correction.done'));
-    setBusy(false);
-  }
   return (
     <Banner
       flush
       icon="edit-3"
       title={t('evidence.correction.replaces', { version, earlier: versions[versions.length - 2].version })}
       message={reason}
-      action={{ label: t('evidence.correction.acknowledge'), onPress, busy }}
+      action={{ label: t('evidence.correction.acknowledge'), ...confirm }}
     />
   );
 }

@@ -8,7 +8,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { retry } from '../../store/messages/queue';
 import { failedMessageDiscarded } from '../../store/messages/slice';
 import { loadEarlier } from '../../store/messages/sync';
-import { useOutcomeToast } from '../shared';
+import { useAction } from '../shared';
 
 /** @import { Line } from './lines' */
 
@@ -22,15 +22,8 @@ const keyOf = ({ id }) => id;
 /** @param {{ companyId: string }} props */
 function Earlier({ companyId }) {
   const t = useT();
-  const dispatch = useAppDispatch();
-  const showOutcome = useOutcomeToast();
-  const [busy, setBusy] = useState(false);
-  async function load() {
-    setBusy(true);
-    showOutcome(await dispatch(loadEarlier(companyId)));
-    setBusy(false);
-  }
-  return <Button variant="quiet" compact label={t('messages.earlier')} busy={busy} onPress={load} />;
+  const load = useAction(() => loadEarlier(companyId));
+  return <Button variant="quiet" compact label={t('messages.earlier')} {...load} />;
 }
 
 /** @param {{ companyId: string, lines: Line[], hasEarlier: boolean }} props */

@@ -47,7 +47,9 @@ function TabButton({ tab, selected, rail, onPress }) {
           style={[styles.badge, rail && styles.railBadge]}
         >
           <Text variant="caption" weight="bold" color={rail ? 'spine' : 'onAccent'} allowFontScaling={false}>
-            {unread > BADGE_MAX ? `${BADGE_MAX}+` : unread}
+            {t(unread > BADGE_MAX ? 'common.countOver' : 'common.count', {
+              count: Math.min(unread, BADGE_MAX),
+            })}
           </Text>
         </View>
       )}

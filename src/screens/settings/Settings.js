@@ -8,7 +8,7 @@ import { selectChosenLanguage } from '../../store/preferences/selectors';
 import { languageChosen } from '../../store/preferences/slice';
 import { selectUser } from '../../store/session/selectors';
 import { CompanyScreen, useAppNavigation, useGo, useMembership, useSlot } from '../shared';
-import { LANGUAGE_NAMES } from '../shared/languages';
+import { LANGUAGE_NAMES, spokenIn } from '../shared/languages';
 import { useSignOut } from '../shared/useSignOut';
 import { Explanations } from './Explanations';
 
@@ -34,6 +34,7 @@ function Languages() {
           key={language ?? 'device'}
           kind="radio"
           title={language ? LANGUAGE_NAMES[language] : t('settings.deviceLanguage')}
+          {...(language && spokenIn(language))}
           checked={language === chosen}
           onChange={() => dispatch(languageChosen(language))}
         />

@@ -1,14 +1,13 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { SignInCode } from '@shared-compliance/contract/auth';
 import { SIGN_IN_CODE_DIGITS, SIGN_IN_VALID_MINUTES } from '@shared-compliance/contract/limits';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import * as z from 'zod/mini';
 import { Banner, Button, Record, Text, TextField, useT } from '../../components';
 import { useAppDispatch } from '../../store/hooks';
 import { requestSignInLink, signInWithCode } from '../../store/session/signIn';
-import { reasonFor, useOutcomeToast } from '../shared';
+import { reasonFor, useAction } from '../shared';
 
 const CodeForm = z.object({ code: SignInCode });
 
@@ -19,8 +18,7 @@ const CodeForm = z.object({ code: SignInCode });
 export function CodeStep({ email, notice, onBack }) {
   const t = useT();
   const dispatch = useAppDispatch();
-  const showOutcome = useOutcomeToast();
-  const [isResending, setResending] = useState(false);
+  const resend = useAction(() => requestSignInLink(email), t('signIn.resent'));
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: standardSchemaResolver(CodeForm),
     defaultValues: { code: '' },
@@ -32,12 +30,6 @@ export function CodeStep({ email, notice, onBack }) {
     const reason = outcome.code === 'sign_in_invalid' ? 'signIn.codeWrong' : reasonFor(outcome.code);
     setError('code', { type: 'server', message: t(reason) });
   });
-
-  async function resend() {
-    setResending(true);
-    showOutcome(await dispatch(requestSignInLink(email)), t('signIn.resent'));
-    setResending(false);
-  }
 
   return (
     <>
@@ -59,7 +51,7 @@ export function CodeStep({ email, notice, onBack }) {
       />
       <Button label={t('signIn.withCode')} busy={formState.isSubmitting} onPress={() => signIn()} />
       <View>
-        <Button compact variant="quiet" label={t('signIn.resend')} busy={isResending} onPress={resend} />
+        <Button compact variant="quiet" label={t('signIn.resend')} {...resend} />
         <Button compact variant="quiet" label={t('signIn.otherAddress')} onPress={onBack} />
       </View>
     </>

@@ -10,7 +10,7 @@ import { selectLanguage } from '../../store/preferences/selectors';
 import { languageChosen } from '../../store/preferences/slice';
 import { selectEndReason, selectLink } from '../../store/session/selectors';
 import { useSlot } from '../shared';
-import { LANGUAGE_NAMES } from '../shared/languages';
+import { LANGUAGE_NAMES, spokenIn } from '../shared/languages';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { canRetry, linkFailure } from './link';
@@ -53,6 +53,7 @@ function OtherLanguages() {
           compact
           variant="quiet"
           label={LANGUAGE_NAMES[language]}
+          {...spokenIn(language)}
           onPress={() => dispatch(languageChosen(language))}
         />
       ))}
@@ -66,7 +67,7 @@ export function SignIn() {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, { paddingTop: top }]}>
+    <View role="main" style={[styles.screen, { paddingTop: top }]}>
       <KeyboardAwareScrollView
         bottomOffset={120}
         keyboardShouldPersistTaps="handled"

@@ -1,6 +1,6 @@
 import { siteTime, utcOffsetMinutes } from '@shared-compliance/contract/visit-day';
-import { View } from 'react-native';
-import { Badge, Banner, makeStyles, Sheet, space, Text, useT } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { Badge, Banner, Rail, Sheet, space, Text, useT } from '../../components';
 
 /** @import { Visit } from '@shared-compliance/contract/visits' */
 
@@ -13,7 +13,6 @@ function hoursAhead(visit) {
 /** @param {{ visit: Visit, now?: number }} props With `now`, the next stop is marked. */
 export function Itinerary({ visit, now }) {
   const t = useT();
-  const styles = useStyles();
   const { stops } = visit;
   const ahead = hoursAhead(visit);
   const next = now === undefined ? undefined : stops.find(({ time }) => siteTime(visit, time) >= now);
@@ -36,10 +35,7 @@ export function Itinerary({ visit, now }) {
                 <Text weight="semibold" tabular style={styles.time}>
                   {stop.time}
                 </Text>
-                <View style={styles.track}>
-                  <View style={[styles.dot, stop === next && styles.nextDot]} />
-                  {!isLast && <View style={styles.line} />}
-                </View>
+                <Rail isCurrent={stop === next} isLast={isLast} />
                 <View style={[styles.words, !isLast && styles.spaced]}>
                   <Text weight="semibold">{stop.title}</Text>
                   {Boolean(stop.notes) && (
@@ -58,13 +54,9 @@ export function Itinerary({ visit, now }) {
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   stop: { flexDirection: 'row', gap: space.md },
   time: { minWidth: 48 },
-  track: { alignItems: 'center', marginTop: 5, marginBottom: -5 },
-  dot: { width: 12, height: 12, borderRadius: 6, borderWidth: 2, borderColor: colors.accent },
-  nextDot: { backgroundColor: colors.accent },
-  line: { flex: 1, width: 2, backgroundColor: colors.rule },
   words: { flex: 1, gap: 2 },
   spaced: { paddingBottom: space.lg },
-}));
+});

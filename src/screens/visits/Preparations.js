@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Icon, Row, useT, useTheme, useToast } from '../../components';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsReadyOffline } from '../../store/visits/selectors';
 import { addToCalendar, makeReadyOffline } from '../../store/visits/thunks';
-import { useMembership, useOutcomeToast } from '../shared';
+import { useAction, useMembership } from '../shared';
 
 /** @import { Visit } from '@shared-compliance/contract/visits' */
 
@@ -12,27 +11,18 @@ import { useMembership, useOutcomeToast } from '../shared';
 export function ReadyOffline({ visit }) {
   const t = useT();
   const { colors } = useTheme();
-  const dispatch = useAppDispatch();
-  const showOutcome = useOutcomeToast();
   const isReady = useAppSelector((state) => selectIsReadyOffline(state, visit));
-  const [isSaving, setSaving] = useState(false);
+  const { busy, onPress } = useAction(() => makeReadyOffline(visit), t('visits.offline.done'));
   const count = visit.documentIds.length;
-
-  async function save() {
-    if (isSaving) return;
-    setSaving(true);
-    showOutcome(await dispatch(makeReadyOffline(visit)), t('visits.offline.done'));
-    setSaving(false);
-  }
 
   return (
     <Row
       leading={<Icon name={isReady ? 'check-circle' : 'download'} color={isReady ? 'success' : 'accent'} />}
       title={t(isReady ? 'visits.offline.ready' : 'visits.offline.save')}
       detail={t(isReady ? 'visits.offline.readyHelp' : 'visits.offline.saveHelp', { count })}
-      trailing={isSaving ? <ActivityIndicator aria-hidden color={colors.accent} /> : null}
-      aria-busy={isSaving}
-      onPress={save}
+      trailing={busy ? <ActivityIndicator aria-hidden color={colors.accent} /> : null}
+      aria-busy={busy}
+      onPress={onPress}
     />
   );
 }

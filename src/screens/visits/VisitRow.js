@@ -1,5 +1,5 @@
 import { visitStatus } from '@shared-compliance/contract/visit-day';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { makeStyles, radius, Row, space, Text, useFormat, useT } from '../../components';
 import { useGo } from '../shared';
 import { VisitBadges } from './VisitBadges';
@@ -13,6 +13,8 @@ export function VisitRow({ visit, now, isFirst, isLast, style }) {
   const go = useGo();
   const format = useFormat();
   const styles = useStyles();
+  // The leaf repeats the date, so it gives its room to large text.
+  const hasLeaf = useWindowDimensions().fontScale < 1.5;
   const { id, siteName, visitDate, stops } = visit;
   const isScheduled = visitStatus(visit, now) === 'scheduled';
   const date = format.calendarDate(visitDate, { weekday: 'short' });
@@ -23,25 +25,27 @@ export function VisitRow({ visit, now, isFirst, isLast, style }) {
         detail={stops.length > 0 ? t('visits.dateAndTime', { date, time: stops[0].time }) : date}
         onPress={() => go('Visit', { visitId: id })}
         leading={
-          <View aria-hidden style={styles.leaf}>
-            <Text
-              variant="label"
-              color={isScheduled ? 'onAccent' : 'muted'}
-              allowFontScaling={false}
-              style={[styles.month, isScheduled && styles.coming]}
-            >
-              {format.calendarDate(visitDate, { day: undefined, year: undefined })}
-            </Text>
-            <Text
-              variant="title"
-              color={isScheduled ? 'ink' : 'muted'}
-              tabular
-              allowFontScaling={false}
-              style={styles.day}
-            >
-              {Number(visitDate.slice(8))}
-            </Text>
-          </View>
+          hasLeaf && (
+            <View aria-hidden style={styles.leaf}>
+              <Text
+                variant="label"
+                color={isScheduled ? 'onAccent' : 'muted'}
+                allowFontScaling={false}
+                style={[styles.month, isScheduled && styles.coming]}
+              >
+                {format.calendarDate(visitDate, { day: undefined, year: undefined })}
+              </Text>
+              <Text
+                variant="title"
+                color={isScheduled ? 'ink' : 'muted'}
+                tabular
+                allowFontScaling={false}
+                style={styles.day}
+              >
+                {Number(visitDate.slice(8))}
+              </Text>
+            </View>
+          )
         }
       >
         <VisitBadges visit={visit} now={now} style={styles.badges} />
