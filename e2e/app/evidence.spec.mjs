@@ -98,6 +98,7 @@ test('a report is published, corrected, acknowledged, found superseded and expor
   await app.button('Open version 1').click();
   await expect(app.text('This is version 1. Version 2 has replaced it.')).toBeVisible();
   await expect(app.text('Migration test.pdf')).toBeVisible();
+  await app.checkAccess();
 
   await page.goto(`/app/c/${company.id}/documents`);
   await app.button('Evidence and requests').click();

@@ -4,6 +4,19 @@ export { expect };
 
 export const DESKTOP = { width: 1280, height: 800 };
 
+/** The controls on show that are under 44 points either way. A PDF's own links are its author's. */
+const smallTargets = (page) =>
+  page
+    .locator(
+      'button, input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]',
+    )
+    .filter({ visible: true })
+    .evaluateAll((controls) =>
+      controls
+        .filter((each) => !each.closest('.page') && Math.min(each.offsetWidth, each.offsetHeight) < 44)
+        .map((each) => each.outerHTML.slice(0, 300)),
+    );
+
 /** The guest app on a page, in the words of someone using it. */
 export function appOn(page, world) {
   const button = (name) => page.getByRole('button', { name });
@@ -16,7 +29,10 @@ export function appOn(page, world) {
     text: (words) => page.getByText(words).filter({ visible: true }),
     tab: (name) => page.getByRole('tab', { name }),
     pages,
-    checkAccess: () => checkAccess(page),
+    async checkAccess() {
+      await checkAccess(page);
+      await expect.poll(() => smallTargets(page)).toEqual([]);
+    },
 
     /** Opens a mailed link, and leaves the guest on the picker or in their only company. */
     async signIn(email) {

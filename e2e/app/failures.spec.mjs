@@ -1,0 +1,87 @@
+import { expect, test } from '../support/app.mjs';
+
+test('a file that arrives damaged stops "Save all" with the cause, and the next try saves it', async ({
+  app,
+  context,
+  supplier,
+}) => {
+  await supplier.publish({ title: 'Migration test' });
+  await app.signIn(supplier.guest.email);
+  const held = [];
+  await context.route(/\/documents\/.*\/file/, (route) => held.push(route));
+
+  await app.button('Save all for offline').click();
+  await expect(app.page.getByRole('progressbar', { name: 'Saved 0 of 1' })).toBeVisible();
+  await expect.poll(() => held.length).toBe(1);
+  await held[0].fulfill({ body: 'Not the file' });
+  await expect(app.page.getByRole('alert')).toContainText('The file did not arrive intact');
+  await app.checkAccess();
+
+  await context.unroute(/\/documents\/.*\/file/);
+  await app.button('Save all for offline').click();
+  await expect(app.text('All saved offline')).toBeVisible();
+});
+
+test('a full device is named in a banner, and new documents still show', async ({ app, page, supplier }) => {
+  await supplier.publish({ title: 'First report' });
+  await app.signIn(supplier.guest.email);
+  await expect(app.button('First report')).toBeVisible();
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('No room', 'QuotaExceededError');
+    };
+  });
+
+  await supplier.publish({ title: 'Second report' });
+  await expect(app.text('Nothing more can be saved on this device')).toBeVisible();
+  await expect(app.button('Second report')).toBeVisible();
+  await app.checkAccess();
+});
+
+test('storage that cannot be read erases nothing, and the next try resumes the session', async ({
+  app,
+  page,
+  supplier,
+}) => {
+  await supplier.publish({ title: 'Migration test' });
+  await app.signIn(supplier.guest.email);
+  await expect.poll(async () => (await app.stored()).text).toContain('Migration test');
+  await page.addInitScript(() => {
+    const { get } = IDBObjectStore.prototype;
+    window.mend = () => (IDBObjectStore.prototype.get = get);
+    IDBObjectStore.prototype.get = () => {
+      throw new DOMException('Disk error', 'UnknownError');
+    };
+  });
+
+  await page.reload();
+  await expect(app.text('Nothing has been erased')).toBeVisible();
+  await app.checkAccess();
+  await page.evaluate(() => window.mend());
+  await app.button('Try again').click();
+  await expect(app.button('Migration test')).toBeVisible();
+});
+
+test('a screen that fails to draw offers a way back to the documents', async ({
+  app,
+  page,
+  guard,
+  supplier,
+}) => {
+  guard.allow(/Broken on purpose/);
+  await supplier.publish({ title: 'Migration test' });
+  await app.signIn(supplier.guest.email);
+  await expect(app.button('Migration test')).toBeVisible();
+  // Of the tabs, only Messages calls it.
+  await page.evaluate(() => {
+    Date.prototype.setHours = () => {
+      throw new Error('Broken on purpose');
+    };
+  });
+
+  await app.tab('Messages').click();
+  await expect(app.text('This screen could not be shown')).toBeVisible();
+  await app.checkAccess();
+  await app.button('Back to the start').click();
+  await expect(app.button('Migration test')).toBeVisible();
+});
