@@ -26,7 +26,6 @@
  * The places in shared screens where a feature can draw, and the props that it gets there.
  *
  * @typedef {object} SlotProps
- * @property {object} documentsActions Icon buttons on the Documents tab's spine.
  * @property {object} documentsEntry Rows at the top of the Documents list.
  * @property {ForDocument} viewerNotice Flush banners above the pages, always in sight.
  * @property {ForDocument} viewerActions Rows in the viewer's details, such as "Ask about this document".
