@@ -1,9 +1,10 @@
 import { listHoldings } from '@shared-compliance/contract/evidence';
 import { listSigningKeys } from '@shared-compliance/contract/signing';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../hooks';
 import { request } from '../request';
 import { loadHistory } from './history';
+import { refreshing } from './refreshing';
 import { selectEvidence } from './slice';
 
 /** @import { Outcome, Thunk } from '../types' */
@@ -22,7 +23,7 @@ export const useEvidence = (companyId, field) =>
  *
  * @template T
  * @param {string} companyId
- * @param {Thunk<Promise<Outcome<T>>>} question Must keep its identity between renders.
+ * @param {Thunk<Promise<Outcome<T>>>} question Must keep its identity between renders, and answer in the order asked.
  */
 function useAnswer(companyId, question) {
   const dispatch = useAppDispatch();
@@ -32,18 +33,15 @@ function useAnswer(companyId, question) {
     /** @type {{ question?: unknown, data?: T, failure?: string }} */ ({}),
   );
 
-  useEffect(() => {
-    let isWanted = true;
-    void dispatch(question).then((outcome) => {
-      if (!isWanted) return;
-      setAnswer((last) => {
-        const kept = last.question === question ? last.data : undefined;
-        return outcome.ok
-          ? { question, data: outcome.data }
-          : { question, data: kept, failure: outcome.code };
-      });
+  const answered = useEffectEvent((/** @type {unknown} */ asked, /** @type {Outcome<T>} */ outcome) => {
+    if (asked !== question) return;
+    setAnswer((last) => {
+      const kept = last.question === question ? last.data : undefined;
+      return outcome.ok ? { question, data: outcome.data } : { question, data: kept, failure: outcome.code };
     });
-    return () => void (isWanted = false);
+  });
+  useEffect(() => {
+    void dispatch(question).then((outcome) => answered(question, outcome));
   }, [dispatch, question, syncs, attempt]);
 
   const { data, failure } = answer.question === question ? answer : {};
@@ -69,7 +67,10 @@ export const useHoldings = (companyId, asOf) =>
   useAnswer(
     companyId,
     useMemo(
-      () => request(listHoldings, { companyId, params: { id: companyId }, query: { asOf } }),
+      () =>
+        refreshing(companyId, `holdings/${asOf}`, (dispatch) =>
+          dispatch(request(listHoldings, { companyId, params: { id: companyId }, query: { asOf } })),
+        ),
       [companyId, asOf],
     ),
   );
