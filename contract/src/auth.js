@@ -22,7 +22,7 @@ export const SignInCode = z.string({ error: 'must be text' }).check(
 );
 
 /** What a sign-in mail proves: its link's `token`, or `email` with its `code`. */
-export const Proof = z
+const Proof = z
   .object({
     token: z.optional(z.string({ error: 'must be text' }).check(z.maxLength(200, 'is too long'))),
     email: z.optional(Email),

@@ -93,7 +93,7 @@ export function reportableError(thrown) {
  *
  * @param {ReportEvent} event
  */
-export function keepAllowed(event) {
+function keepAllowed(event) {
   const { type, code, frames } = describeError(event.originalError);
   event.setUser(event.getUser().id);
   Object.assign(event, {

@@ -6,7 +6,7 @@ import { route } from './route.js';
 import { dateIn } from './time-zone.js';
 import { SentVersion } from './versions.js';
 
-export const AsOf = z.union([CalendarDate, z.iso.datetime({ offset: true })], {
+const AsOf = z.union([CalendarDate, z.iso.datetime({ offset: true })], {
   error: 'must be a real date, written YYYY-MM-DD, or an ISO 8601 time with its offset',
 });
 

@@ -49,7 +49,7 @@ export const Message = z.object({
 });
 /** @typedef {z.infer<typeof Message>} Message */
 
-export const Thread = z.object({
+const Thread = z.object({
   /** The id of the guest's membership, so that a device can address its thread without asking. */
   id: Id,
   companyId: Id,

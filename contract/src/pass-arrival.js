@@ -1,6 +1,6 @@
 /** What counts as having arrived. These rules run on the device, so that no position ever leaves it. */
 
-export const BEACON_MIN_RSSI_DBM = -80;
+const BEACON_MIN_RSSI_DBM = -80;
 /** A system's first fix can come from its cache. */
 export const FIX_MAX_AGE_MS = 120_000;
 /** After this long without a usable fix or a beacon reading, that sensor is of no help. */

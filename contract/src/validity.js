@@ -1,7 +1,7 @@
 import moment from 'moment';
 
 /** A document is expiring for this many days before its last valid one. */
-export const EXPIRING_DAYS = 30;
+const EXPIRING_DAYS = 30;
 
 /** @typedef {'valid' | 'expiring' | 'expired'} Validity */
 

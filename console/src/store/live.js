@@ -11,8 +11,8 @@ const RECONNECT_MS = 3000;
 /** A blip shorter than this is not worth a banner. */
 const OFFLINE_AFTER_MS = 2000;
 
-/** For features that listen to events of their own. It is connected while a company is open. */
-export const socket = io({ auth: { console: true }, transports: ['websocket'], autoConnect: false });
+/** Connected while a company is open. */
+const socket = io({ auth: { console: true }, transports: ['websocket'], autoConnect: false });
 
 /** @type {Set<string>} */
 const staleTopics = new Set();

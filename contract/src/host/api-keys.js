@@ -13,7 +13,7 @@ export const ApiKey = z.object({
 });
 /** @typedef {z.infer<typeof ApiKey>} ApiKey */
 
-export const NewApiKey = z.object({ name: Name });
+const NewApiKey = z.object({ name: Name });
 
 export const listApiKeys = route({
   method: 'GET',

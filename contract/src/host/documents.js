@@ -11,7 +11,7 @@ export const HostedDocument = z.extend(DocumentFacts, {
 });
 /** @typedef {z.infer<typeof HostedDocument>} HostedDocument */
 
-export const Title = line(TITLE_MAX_LENGTH);
+const Title = line(TITLE_MAX_LENGTH);
 export const Reason = text(REASON_MAX_LENGTH);
 
 export const Recipients = z

@@ -4,7 +4,7 @@ import { route } from '../route.js';
 import { HostedDocument } from './documents.js';
 import { HostedMembership } from './memberships.js';
 
-export const OVERVIEW_WEEKS = 12;
+const OVERVIEW_WEEKS = 12;
 
 /** The chart's weeks, Monday to Sunday by the company's clocks, oldest first. @param {string} timeZone @param {Date} now */
 export const overviewWeeks = (timeZone, now) =>

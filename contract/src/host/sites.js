@@ -5,8 +5,8 @@ import { TimeZone } from '../time-zone.js';
 import { SiteFacts } from '../visits.js';
 
 export const DEFAULT_RADIUS_M = 300;
-export const RADIUS_MIN_M = 10;
-export const RADIUS_MAX_M = 10_000;
+const RADIUS_MIN_M = 10;
+const RADIUS_MAX_M = 10_000;
 
 /** @param {number} min @param {number} max */
 const between = (min, max) =>

@@ -7,7 +7,7 @@ import { VisitFacts } from '../visits.js';
 import { countedPageOf, Paging, Search } from './paging.js';
 import { SiteDetails } from './sites.js';
 
-export const VISIT_GUESTS_MAX = 500;
+const VISIT_GUESTS_MAX = 500;
 export const VISIT_LIST_MAX = 50;
 export const VISIT_CONTACTS_MAX = 10;
 
@@ -36,7 +36,7 @@ const Contact = z.object({
 });
 
 /** What a visit adds to its site. */
-export const VisitPlan = z.object({
+const VisitPlan = z.object({
   visitDate: CalendarDate.check(z.refine((date) => date < '2200', 'must be before the year 2200')),
   membershipIds: upTo(Id, VISIT_GUESTS_MAX).check(
     z.minLength(1, 'must name at least one guest'),
@@ -85,7 +85,7 @@ export const HostedVisit = z.extend(VisitFacts, {
 });
 /** @typedef {z.infer<typeof HostedVisit>} HostedVisit */
 
-export const VISIT_FILTERS = /** @type {const} */ (['upcoming', 'today', 'past', 'cancelled']);
+const VISIT_FILTERS = /** @type {const} */ (['upcoming', 'today', 'past', 'cancelled']);
 
 export const listHostedVisits = route({
   method: 'GET',
