@@ -35,6 +35,20 @@ test('a host changes the name, time zone and logo', async ({ host, world, compan
   await expect(host.getByRole('banner').locator('img')).toHaveCount(0);
 });
 
+test("saving the name keeps a colleague's new time zone", async ({ host, world, company }) => {
+  const path = `/host/companies/${company.id}`;
+  await openPage(host, 'Company');
+  await field(host, 'Company name').fill('Renamed Mills');
+  await world.asHost(company, 'PATCH', path, { timeZone: 'Asia/Tokyo' });
+  await button(host, 'Save').click();
+  await expect(host.getByRole('combobox', { name: 'Time zone' })).toHaveValue('Asia/Tokyo');
+  expect(await world.asHost(company, 'GET', path)).toMatchObject({
+    name: 'Renamed Mills',
+    timeZone: 'Asia/Tokyo',
+  });
+  await openPage(host, 'Overview');
+});
+
 test('a removed colleague loses the open console at once, and the last member stays', async ({
   host,
   newPage,

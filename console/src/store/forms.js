@@ -42,7 +42,7 @@ export const problemsOf = (schema, input) =>
   );
 
 /** The server starts a message with the field's name, which its label already shows. @param {ApiError} error */
-export const besideField = ({ field, message }) =>
+const besideField = ({ field, message }) =>
   message.toLowerCase().startsWith(`${field} `.toLowerCase())
     ? sentence(message.slice(`${field} `.length))
     : message;
@@ -58,11 +58,13 @@ export const besideField = ({ field, message }) =>
  * @param {Omit<ActionOptions<R>, 'inline'> & {
  *   initialValues: Values,
  *   params?: Record<string, string>,
+ *   changesOnly?: boolean,
  *   toInput?: (values: Values) => Record<string, unknown>,
  *   check?: (values: Values) => Record<string, string | null | undefined>,
  * }} options `toInput` turns the values into the call's fields; `check` adds problems of the form's own.
+ *   `changesOnly` leaves out untouched inputs, which would undo what a colleague has saved meanwhile.
  */
-export function useRouteForm(route, { initialValues, params, toInput, check, done, onDone }) {
+export function useRouteForm(route, { initialValues, params, changesOnly, toInput, check, done, onDone }) {
   const schema = route.body ?? route.form;
   // A PATCH takes a missing field for "unchanged", which is not what emptying an input means.
   const blanks = route.method === 'PATCH' ? ['', null] : undefined;
@@ -96,7 +98,8 @@ export function useRouteForm(route, { initialValues, params, toInput, check, don
   /** @param {Values} values */
   function save(values) {
     if (action.isPending) return;
-    const { file, ...fields } = inputOf(values);
+    const sent = Object.entries(inputOf(values)).filter(([name]) => !changesOnly || form.isDirty(name));
+    const { file, ...fields } = Object.fromEntries(sent);
     const request = route.form ? { params, form: fields, file } : { params, body: fields };
     action.mutate(/** @type {Request<R>} */ (request), {
       onError(error) {

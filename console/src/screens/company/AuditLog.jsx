@@ -15,11 +15,24 @@ const KINDS = [
   { value: '', label: 'All actions' },
   { value: 'document', label: 'Documents' },
   { value: 'guest', label: 'Customers' },
+  { value: 'organisation', label: 'Organisations' },
   { value: 'visit', label: 'Visits' },
+  { value: 'site', label: 'Sites' },
+  { value: 'message', label: 'Inbox' },
+  { value: 'request', label: 'Requests' },
   { value: 'host', label: 'Team' },
   { value: 'api_key', label: 'API keys' },
   { value: 'company', label: 'Company' },
 ];
+
+/** @type {Record<string, string | undefined>} Actions whose own names would mislead. */
+const WORDS = {
+  'company.quota_changed': 'Storage limit changed',
+  'document.reminded': 'Reminder sent',
+  'guest.imported': 'Customers imported',
+  'guest.moved': 'Customer moved to another organisation',
+  'message.marked_answered': 'Conversation marked as needing no reply',
+};
 
 /** `api_key.created` reads "API key created", so a new action needs no entry here. @param {string} name */
 function inWords(name) {
@@ -72,7 +85,9 @@ export function AuditLog() {
         columns={[
           {
             header: 'Action',
-            cell: (entry) => <RowTitle detail={detailOf(entry)}>{inWords(entry.action)}</RowTitle>,
+            cell: (entry) => (
+              <RowTitle detail={detailOf(entry)}>{WORDS[entry.action] ?? inWords(entry.action)}</RowTitle>
+            ),
           },
           { header: 'By', width: '24%', cell: ({ actor }) => actorOf(actor) },
           {

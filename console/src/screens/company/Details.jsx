@@ -16,7 +16,12 @@ export function Details() {
   const save = useRouteForm(updateCompany, {
     params,
     initialValues: { name: company.name, timeZone: company.timeZone },
+    changesOnly: true,
     done: 'Company saved.',
+    onDone({ name, timeZone }) {
+      save.form.setInitialValues({ name, timeZone });
+      save.form.reset();
+    },
   });
   return (
     <SimpleGrid cols={{ base: 1, md: 2 }} spacing={48} verticalSpacing="lg" p={{ base: 'md', sm: 'lg' }}>

@@ -67,6 +67,7 @@ export function EditCustomer({ customer: { id, displayName, organisation }, onCl
   const edit = useRouteForm(updateCustomer, {
     params: { id },
     initialValues: { displayName, organisation },
+    changesOnly: true,
     done: 'Customer saved.',
     onDone: onClose,
   });
