@@ -1,5 +1,6 @@
 import { Button, Group, Modal, Stack, Text } from '@mantine/core';
 import { useEffect, useState } from 'react';
+import { focusPage } from './focus-page.js';
 import { Notice } from './States.jsx';
 
 /** @import { ReactNode } from 'react' */
@@ -18,7 +19,9 @@ export function Dialog({ title, onClose, size = 480, children }) {
   const [returnTo] = useState(opener);
   useEffect(
     () => () => {
-      if (document.activeElement === document.body && returnTo instanceof HTMLElement) returnTo.focus();
+      if (document.activeElement !== document.body) return;
+      if (returnTo instanceof HTMLElement && returnTo.isConnected) returnTo.focus();
+      else focusPage();
     },
     [returnTo],
   );

@@ -1,9 +1,10 @@
 import { Button, Text } from '@mantine/core';
 import { GUEST_LIST_EXTENSIONS, importGuestList } from '@shared-compliance/contract/host/imports';
 import { GUEST_LIST_MAX_BYTES, GUEST_LIST_MAX_ROWS } from '@shared-compliance/contract/limits';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Link } from 'react-router';
 import { FileDrop } from '../../components/FileDrop.jsx';
+import { focusPage } from '../../components/focus-page.js';
 import { Page } from '../../components/Page.jsx';
 import { Sheet } from '../../components/Sheet.jsx';
 import { Failed, Loading, Notice } from '../../components/States.jsx';
@@ -20,6 +21,8 @@ import { ImportRows } from './ImportRows.jsx';
 /** @param {Omit<import('react').ComponentProps<typeof Page>, 'title' | 'back'>} props */
 function ImportPage(props) {
   const { to } = useCompany();
+  // Each step has its own lead, and replaces the button that led to it.
+  useEffect(() => focusPage(), [props.lead]);
   return <Page title="Import customers" back={{ to: to('/customers'), label: 'Customers' }} {...props} />;
 }
 

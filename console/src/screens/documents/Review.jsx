@@ -1,6 +1,7 @@
 import { Button, Progress, SimpleGrid, Stack, Text } from '@mantine/core';
 import { useEffect } from 'react';
 import { RowTitle } from '../../components/DataTable.jsx';
+import { focusPage } from '../../components/focus-page.js';
 import { Page } from '../../components/Page.jsx';
 import { Sheet } from '../../components/Sheet.jsx';
 import { Loaded, Notice } from '../../components/States.jsx';
@@ -28,7 +29,7 @@ export function Review({ drafts, leftOut, onBack, onFinished }) {
   const finished = Object.values(uploads ?? {}).filter(({ state }) => state !== 'sending').length;
 
   // The button that led here has gone, and a second press of Enter must not publish unread.
-  useEffect(() => document.querySelector('main')?.focus({ preventScroll: true }), []);
+  useEffect(() => focusPage(), []);
 
   return (
     <Page

@@ -2,7 +2,7 @@ import { Button, Textarea } from '@mantine/core';
 import { getHotkeyHandler, randomId } from '@mantine/hooks';
 import { MessageBody, postMessage } from '@shared-compliance/contract/messages';
 import { Send } from 'lucide-react';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { LeaveGuard } from '../../components/LeaveGuard.jsx';
 import { useAction } from '../../store/queries.js';
 import classes from './Inbox.module.css';
@@ -13,10 +13,13 @@ const draftOf = (text) => ({ text, clientId: randomId(`${Date.now()}-`), problem
 /** @param {{ id: string, name: string }} props */
 export function Reply({ id, name }) {
   const [draft, setDraft] = useState(() => draftOf(''));
+  const input = useRef(/** @type {HTMLTextAreaElement | null} */ (null));
   const reply = useAction(postMessage, { inline: true, onDone: () => setDraft(draftOf('')) });
 
   function send() {
     if (reply.isPending) return;
+    // The button is disabled while it sends, which would drop the focus.
+    input.current?.focus();
     const { data: body, error } = MessageBody.safeParse(draft.text);
     if (error) setDraft({ ...draft, problem: `A message ${error.issues[0].message}.` });
     else reply.mutate({ params: { id }, body: { body, clientId: draft.clientId } });
@@ -31,6 +34,7 @@ export function Reply({ id, name }) {
       }}
     >
       <Textarea
+        ref={input}
         aria-label={`Message to ${name}`}
         placeholder="Write a message"
         autosize
