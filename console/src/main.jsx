@@ -26,7 +26,7 @@ createRoot(/** @type {HTMLElement} */ (document.getElementById('root'))).render(
     >
       <QueryClientProvider client={queryClient}>
         <RouterProvider router={router} onError={reportError} />
-        <Notifications position="bottom-center" autoClose={6000} limit={3} />
+        <Notifications withinPortal={false} position="bottom-center" autoClose={6000} limit={3} />
       </QueryClientProvider>
     </MantineProvider>
   </StrictMode>,

@@ -1,8 +1,10 @@
+import { uniqueEmail } from '../../server/test/support/index.js';
 import {
   button,
   expect,
   checkAccess,
   field,
+  fillIn,
   heading,
   link,
   openPage,
@@ -10,12 +12,31 @@ import {
   test,
 } from '../support/console.mjs';
 
-async function askForLink(page, world, email) {
+async function askForLink(page, world, email, earlierMails = 1) {
   await field(page, 'E-mail').fill(email);
   await button(page, 'Send sign-in link').click();
   await expect(heading(page, 'Check your mail')).toBeVisible();
   // The first sign-in mail made the company's API session.
-  return world.awaitSignInMail(email, 1);
+  return world.awaitSignInMail(email, earlierMails);
+}
+
+/** Leaves an invitation unsent, behind the sign-in page. */
+async function loseSessionInForm(page) {
+  await openPage(page, 'Customers');
+  await button(page, 'Invite customer').click();
+  await fillIn(page, { 'E-mail': 'kept@example.com', Organisation: 'Kept Ltd', Name: 'Kept Name' });
+  await page.context().clearCookies();
+  // Any read may notice first, so the key is pressed wherever the focus then is.
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByRole('navigation')).toHaveCount(0);
+}
+
+async function signInByCode(page, world, email, earlierMails) {
+  const { code } = await askForLink(page, world, email, earlierMails);
+  await field(page, 'Code').fill(code);
+  await page.keyboard.press('Enter');
 }
 
 test('scenario: a mail scanner opens the console link, and the host still signs in', async ({
@@ -62,6 +83,27 @@ test('the code signs in after a typo, and page scripts never see the session', a
   expect(
     await page.evaluate(() => JSON.stringify([document.cookie, localStorage, sessionStorage])),
   ).not.toContain(cookie.value);
+});
+
+test('a session that ends under an open form keeps what was typed', async ({ host, world, company }) => {
+  await loseSessionInForm(host);
+  await checkAccess(host);
+  await signInByCode(host, world, company.hostEmail, 2);
+  await expect(field(host, 'Name')).toHaveValue('Kept Name');
+  await button(host, 'Send invitation').click();
+  await expect(link(host, 'Kept Name')).toBeVisible();
+  await world.invite(company, { displayName: 'Seen Live' });
+  await expect(link(host, 'Seen Live')).toBeVisible();
+});
+
+test('a colleague who signs in over an ended session gets none of it', async ({ host, world, company }) => {
+  const email = uniqueEmail('colleague');
+  await world.asHost(company, 'POST', `/host/companies/${company.id}/team`, { email, displayName: 'Kim' });
+  await loseSessionInForm(host);
+  await signInByCode(host, world, email, 0);
+  await expect(host.getByRole('banner')).toContainText(email);
+  await expect(heading(host, 'Customers')).toBeVisible();
+  await expect(host.getByLabel('Name', { exact: true })).toHaveCount(0);
 });
 
 test('after signing out, Back shows nothing of the company', async ({ host, world, company }) => {

@@ -161,3 +161,8 @@ body {
     display: none !important;
   }
 }
+
+/* Activity hides the page of an ended session, but not the dialogs and menus that it has in portals. */
+body:has([data-page-kept]) [data-portal] {
+  display: none;
+}

@@ -14,7 +14,8 @@ const WRITE_TIMEOUT_MS = 120_000;
 export class ApiError extends Error {
   /** @param {{ code: string, message: string, field?: string }} failure */
   constructor({ code, message, field }) {
-    super(sentence(message));
+    // The sign-in page covers this failure, so it is read only once the person is back.
+    super(code === 'unauthenticated' ? 'Your session had ended. Try again.' : sentence(message));
     this.name = 'ApiError';
     this.code = code;
     this.field = field;

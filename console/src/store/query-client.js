@@ -1,22 +1,36 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { ApiError } from './api.js';
 
-/** @import { Query } from '@tanstack/react-query' */
+/**
+ * @import { User } from '@shared-compliance/contract/auth'
+ * @import { Company } from '@shared-compliance/contract/companies'
+ * @import { Query } from '@tanstack/react-query'
+ * @typedef {{ user: User, companies: Company[], ended: boolean }} Session
+ */
 
 export const SESSION_KEY = ['session'];
 
 /** @type {(error: unknown, ...codes: string[]) => boolean} */
 export const failedWith = (error, ...codes) => error instanceof ApiError && codes.includes(error.code);
 
-/** Drops everything the last person saw, which also brings back the sign-in page. */
-export function forgetSession() {
-  queryClient.setQueryData(SESSION_KEY, null);
+/** Drops everything the last person saw. */
+export const forgetReads = () =>
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== SESSION_KEY[0] });
+
+/** @returns {Session | null} */
+export const lastSession = () => queryClient.getQueryData(SESSION_KEY) ?? null;
+
+/** The last session, marked as ended. What its page has read is kept for as long as signing in takes. */
+export function endedSession() {
+  for (const query of queryClient.getQueryCache().findAll({ type: 'active' }))
+    query.setOptions({ ...query.options, gcTime: Infinity });
+  const last = lastSession();
+  return last && { ...last, ended: true };
 }
 
 /** @param {Error} error */
 function onError(error) {
-  if (failedWith(error, 'unauthenticated')) forgetSession();
+  if (failedWith(error, 'unauthenticated')) queryClient.setQueryData(SESSION_KEY, endedSession());
   if (failedWith(error, 'company_not_found')) void queryClient.invalidateQueries({ queryKey: SESSION_KEY });
 }
 

@@ -70,7 +70,7 @@ export function Account() {
       <Text size="sm" px="sm" truncate title={user.email}>
         {user.email}
       </Text>
-      <button type="button" className={classes.link} onClick={() => signOut.mutate({})}>
+      <button type="button" className={classes.link} onClick={() => signOut.mutate()}>
         <LogOut size={18} /> Sign out
       </button>
     </div>

@@ -10,10 +10,13 @@ import { Notice } from '../../components/States.jsx';
 import { useRouteForm } from '../../store/forms.js';
 import { useAction, useRoute } from '../../store/queries.js';
 import { remember } from '../../store/remembered.js';
-import { startSession } from '../../store/session.js';
+import { resumeSession, startSession } from '../../store/session.js';
 
-/** Stands in for whichever page was asked for, so that page opens after signing in. */
-export function SignIn() {
+/**
+ * Stands in for whichever page was asked for, so that page opens after signing in.
+ * @param {{ pageKept?: boolean }} props `pageKept` says that the page of an ended session waits behind it.
+ */
+export function SignIn({ pageKept }) {
   const { pathname, search } = useLocation();
   const [sentTo, setSentTo] = useState('');
   const setup = useRoute(getSetup);
@@ -27,9 +30,26 @@ export function SignIn() {
     },
   });
 
-  if (sentTo) return <EnterCode email={sentTo} onResent={noteAsking} onBack={() => setSentTo('')} />;
+  const kept = pageKept && (
+    <Notice title="Your session has ended">
+      Keep this tab open. Sign in with the same address, and what you had typed will still be here.
+    </Notice>
+  );
+
+  if (sentTo)
+    return (
+      <EnterCode
+        email={sentTo}
+        onSignedIn={pageKept ? resumeSession : startSession}
+        onResent={noteAsking}
+        onBack={() => setSentTo('')}
+      >
+        {kept}
+      </EnterCode>
+    );
   return (
     <Doorway title="Sign in" lead="Use the address that your company’s team invited. There is no password.">
+      {kept}
       {setup.data?.needed && (
         <Notice title="This server has no company yet">
           Open the setup link that it printed when it started.
@@ -42,8 +62,15 @@ export function SignIn() {
   );
 }
 
-/** @param {{ email: string, onResent: () => void, onBack: () => void }} props */
-function EnterCode({ email, onResent, onBack }) {
+/**
+ * @param {object} props
+ * @param {string} props.email
+ * @param {() => void} props.onSignedIn
+ * @param {() => void} props.onResent
+ * @param {() => void} props.onBack
+ * @param {import('react').ReactNode} props.children
+ */
+function EnterCode({ email, onSignedIn, onResent, onBack, children }) {
   const resend = useAction(requestLink, {
     done: 'If the address is invited, a new mail is on its way.',
     onDone: onResent,
@@ -52,7 +79,7 @@ function EnterCode({ email, onResent, onBack }) {
     initialValues: { code: '' },
     toInput: ({ code }) => ({ email, code, scope: 'host' }),
     check: ({ code }) => ({ code: code.trim() ? null : 'Enter the code from the mail.' }),
-    onDone: startSession,
+    onDone: onSignedIn,
   });
   return (
     <Doorway
@@ -64,6 +91,7 @@ function EnterCode({ email, onResent, onBack }) {
         </>
       }
     >
+      {children}
       <Form form={enter} submitLabel="Sign in" wide>
         <TextInput
           label="Code"
