@@ -11,7 +11,7 @@ const OUTAGE_MESSAGES =
  * those make a phone delete its data.
  * @param {unknown} error
  */
-export function refusalFor(error) {
+function refusalFor(error) {
   if (error instanceof Refusal) return error;
   const {
     code = '',

@@ -139,12 +139,13 @@ for (const { method, path, tags, parameters = [], requestBody } of operations) {
         const url = `${path.replace(/\{(\w+)\}/g, (_, name) => encodeURIComponent(asText(given[name])))}?${new URLSearchParams(query)}`;
         const sent =
           mediaType === 'multipart/form-data' && payload?.file ? { form: payload } : { body: payload };
-        const { status, body } = await world.request(method.toUpperCase(), url, {
+        const { status, headers, body } = await world.request(method.toUpperCase(), url, {
           token: TOKENS[tags[0]],
           ...sent,
         });
         assert.ok(status < 500, `${status}: ${server.logs.at(-1)}`);
-        if (status >= 400)
+        // Pages for people, such as unsubscribing, refuse with a page.
+        if (status >= 400 && !headers['content-type'].startsWith('text/html'))
           assert.ok(body.error?.code && body.error.message, `${status} is not in the error format`);
       }),
       { seed: SEED, numRuns: /backup|export/.test(path) ? 3 : RUNS },

@@ -1,7 +1,7 @@
 /** Gives companies a long history by SQL, since making it through the API would take minutes. */
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { factsOf } from '../../src/features/documents/facts.js';
+import { deliveryTemplate } from '../support/delivery-template.js';
 import { SITE } from '../support/visits.js';
 
 const SITE_FACTS = JSON.stringify({
@@ -15,26 +15,7 @@ const SITE_FACTS = JSON.stringify({
   siteRules: '',
 });
 
-/** A delivery's JSON as the server renders it, with format() placeholders. */
-const ITEM = JSON.stringify({
-  ...factsOf(
-    {
-      id: '%1$s',
-      companyId: '%2$s',
-      type: 'test_result',
-      title: '%3$s',
-      issuerName: 'Supplier',
-      publishedAt: '%4$s',
-      version: 1,
-      fileSizeBytes: 36,
-      sha256: '%5$s',
-      pageCount: 1,
-      status: 'published',
-    },
-    'guest',
-  ),
-  recipientOrgName: 'Shop',
-}).slice(0, -1);
+const ITEM = deliveryTemplate({ fileSizeBytes: 36, pageCount: 1, recipientOrgName: 'Shop' });
 
 /**
  * `size` documents and audit entries, half as many customers, and as many visits, threads and requests as
@@ -56,7 +37,7 @@ function statements({ companyId, guestId, documentId, size, seed }) {
       insert into deliveries (document_id, membership_id, company_id, seq, published_at, read_at, version, valid_until, state, item)
       select doc.id, membership, ${company}, n, doc.published_at, case when n % 3 = 0 then doc.published_at end, 1,
         (v.details ->> 'validUntil')::date, 'current',
-        format('${ITEM}', doc.id, ${company}, doc.title, iso(doc.published_at), v.sha256)
+        format('${ITEM}', doc.id, ${company}, doc.title, 'Supplier', iso(doc.published_at), v.sha256)
       from ${from}, unnest(array[${membership}]) membership,
         lateral (select * from documents where id = ${document} limit 1) doc,
         lateral (select * from document_versions where document_id = doc.id limit 1) v

@@ -53,10 +53,6 @@ const slice = createSlice({
     companyChosen(state, /** @type {PayloadAction<string>} */ { payload: companyId }) {
       if (find(state, companyId)) activate(state, companyId);
     },
-    /** Returns to the picker. */
-    companyLeft(state) {
-      if (state.memberships.length > 1) state.activeId = null;
-    },
     /** Lowers a count until the server's next list says the same. */
     unreadLowered(
       state,
@@ -82,7 +78,7 @@ const slice = createSlice({
 export const {
   companiesListed,
   companyChosen,
-  companyLeft,
+
   unreadLowered,
   companyRemoved,
   companyForgotten,

@@ -7,7 +7,7 @@ import sql from 'sql-template-tag';
  */
 
 /** The columns of a DocumentRow, from documents as `doc` and document_versions as `v`. */
-export const DOCUMENT_COLUMNS = sql`
+const DOCUMENT_COLUMNS = sql`
   doc.id, doc.company_id, doc.type, doc.title, doc.status, v.version, v.issuer_name, v.published_at,
   v.sha256, v.file_key, v.file_size_bytes, v.page_count, v.reason, v.details`;
 
