@@ -7,6 +7,9 @@ import { addStartCommand } from '../src/cli/start.js';
 import { OperatorError } from '../src/operator-error.js';
 import { VERSION } from '../src/version.js';
 
+// Everything written is private, even inside a data folder that someone else made.
+process.umask(0o077);
+
 program.name('shared-compliance').version(VERSION).showHelpAfterError();
 addStartCommand(program);
 addCompanyCommands(program);

@@ -16,7 +16,12 @@ async function start({ demo }) {
   const speaks = (cluster.worker?.id ?? 1) === 1;
   if (speaks) console.log(`Opening the ${config.databaseUrl ? 'PostgreSQL' : 'embedded'} database…`);
   const { startServer } = await import('../server.js');
-  const { url, ctx, close } = await startServer(config).catch((error) => {
+  // What features say while starting, such as the setup link, is what to do next, so it is printed last.
+  /** @type {string[] | undefined} */
+  let nextSteps = [];
+  const print = (/** @type {string} */ text) =>
+    void (nextSteps ? nextSteps.push('', text) : console.log(text));
+  const { url, ctx, close } = await startServer(config, { print }).catch((error) => {
     if (error.code !== 'EADDRINUSE') throw error;
     throw new OperatorError(`Port ${config.port} is in use. Stop what is using it, or set another PORT.`);
   });
@@ -25,6 +30,8 @@ async function start({ demo }) {
     await close();
   });
 
+  const said = nextSteps;
+  nextSteps = undefined;
   if (!speaks) return;
   const links = demo ? await (await import('../demo/seed.js')).seedDemo(ctx) : [];
   const lines = [
@@ -36,6 +43,7 @@ async function start({ demo }) {
       ? []
       : ['  Mail              is written to outbox/ there, and sign-in links are printed here']),
     ...links,
+    ...said,
   ];
   console.log(`\n${lines.join('\n')}\n`);
 }
