@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
 import * as z from 'zod/mini';
 import { DocumentFacts } from './documents.js';
-import { CalendarDate, Id, Language, Timestamp } from './fields.js';
+import { CalendarDate, Id, Language, PageLimit, pageOf, Timestamp } from './fields.js';
 import { route } from './route.js';
 import { dateIn } from './time-zone.js';
 import { SentVersion } from './versions.js';
@@ -50,12 +50,17 @@ export const Holding = z.extend(
 );
 /** @typedef {z.infer<typeof Holding>} Holding */
 
-export const Holdings = z.object({
-  /** The date in the company's time zone, and the last moment covered. */
+/** How many documents the app asks for at a time. */
+export const HOLDINGS_PAGE_ITEMS = 50;
+
+/** Most recently sent first. The counts are of all pages together. */
+export const Holdings = z.extend(pageOf(Holding), {
+  /** The date in the company's time zone, and the last moment covered. A cursor keeps its first page's. */
   asOf: z.string(),
   until: Timestamp,
-  /** Most recently sent first. */
-  items: z.array(Holding),
+  total: z.number(),
+  /** The size of the PDFs that a bundle would hold. */
+  bundleBytes: z.number(),
   /** Documents held then that the host has since taken back from this guest, who may no longer read them. */
   takenBack: z.number(),
 });
@@ -66,7 +71,11 @@ export const listHoldings = route({
   path: '/companies/:id/holdings',
   access: 'guest',
   summary: 'What the caller held on a date: which version was current, and when each was sent and opened',
-  query: z.object({ asOf: z.optional(AsOf) }),
+  query: z.object({
+    asOf: z.optional(AsOf),
+    cursor: z.optional(z.string().check(z.maxLength(200, 'is too long'))),
+    limit: PageLimit,
+  }),
   reply: Holdings,
 });
 
@@ -74,7 +83,7 @@ export const exportEvidence = route({
   method: 'GET',
   path: '/companies/:id/evidence',
   access: 'guest',
-  summary: 'The same as a signed ZIP, with the PDFs and a readable index',
+  summary: 'All of the same as a signed ZIP, with the PDFs and a readable index',
   query: z.object({ asOf: z.optional(AsOf), language: z.optional(Language) }),
   produces: 'application/zip',
 });

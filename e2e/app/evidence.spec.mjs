@@ -211,3 +211,33 @@ test('a guest asks for a document, keeps their words through a failure, and sees
   await app.button(/Migration test, lot 7.*Fulfilled/).click();
   await expect(app.heading('Lot 7 report')).toBeVisible();
 });
+
+test('a long as-of list loads as it is scrolled, and a page that failed can be tried again', async ({
+  app,
+  page,
+  world,
+}) => {
+  const company = await world.createCompany();
+  const guest = await world.invite(company);
+  const { file } = await world.publish(company, [guest], { title: 'Oldest report' });
+  for (let count = 0; count < 54; count++)
+    await world.publish(company, [guest], { title: `Report ${count}`, file });
+  await app.signIn(guest.email);
+  await expect(app.button(/Report 53/)).toBeVisible();
+
+  const laterPages = /holdings.*cursor=/;
+  await page.route(laterPages, (route) => route.fulfill({ json: {} }));
+  await page.goto(new URL(`/app/c/${company.id}/evidence/held`, page.url()).href);
+  await expect(app.text(/^55 documents by the end of/)).toBeVisible();
+  const scrollTo = (target) =>
+    expect(async () => {
+      await page.mouse.move(200, 400);
+      await page.mouse.wheel(0, 5000);
+      await expect(target).toBeInViewport({ timeout: 500 });
+    }).toPass({ intervals: [100] });
+  await scrollTo(app.text('More documents could not be loaded'));
+  await page.unroute(laterPages);
+  // A sync that comes first tries the page again by itself.
+  await app.button('Try again').evaluateAll((buttons) => buttons.at(-1)?.click());
+  await scrollTo(app.button(/Oldest report.*was current/));
+});

@@ -40,6 +40,47 @@ test('a date that is malformed or in the future is refused', async () => {
   }
 });
 
+/** Every page, joined. Each must agree with the first about the moment and the counts. */
+async function readAll(company, guest, query, betweenPages = async () => {}) {
+  const get = (more) => world.call('GET', `/companies/${company.id}/holdings?${query}${more}`, guest);
+  const summaryOf = ({ asOf, until, total, takenBack }) => ({ asOf, until, total, takenBack });
+  let page = await get('');
+  const all = { ...page };
+  while (page.hasMore) {
+    await betweenPages();
+    page = await get(`&cursor=${page.cursor}`);
+    assert.deepEqual(summaryOf(page), summaryOf(all));
+    all.items = [...all.items, ...page.items];
+  }
+  assert.equal(page.cursor, null);
+  assert.equal(all.items.length, all.total);
+  return all;
+}
+
+test('pages keep to the moment of the first, whatever is sent or corrected meanwhile', async () => {
+  const company = await world.createCompany();
+  const guest = await world.addGuest(company);
+  const sent = [];
+  while (sent.length < 5) sent.unshift(await world.publish(company, [guest]));
+  const { items, bundleBytes } = await readAll(company, guest, 'limit=2', async () => {
+    await world.publish(company, [guest]);
+    await correct(world, company, sent.at(-1));
+  });
+  assert.deepEqual(
+    items.map(({ id, version }) => [id, version]),
+    sent.map(({ id }) => [id, 1]),
+  );
+  assert.equal(
+    bundleBytes,
+    sent.reduce((sum, { file }) => sum + file.length, 0),
+  );
+
+  for (const query of ['cursor=', 'cursor=x', 'cursor=1.x', 'limit=0', 'limit=1.5', 'limit=100000']) {
+    const { status, body } = await world.request('GET', `/companies/${company.id}/holdings?${query}`, guest);
+    assert.deepEqual([status, body.error.field], [400, query.split('=')[0]], query);
+  }
+});
+
 /** Performs an action, if it is possible, on the server and on the model's document. */
 async function perform(action, held, company, guest) {
   const { document, withdrawn, addressed, sent } = held;
@@ -120,7 +161,13 @@ test('as-of answers match a model that copies its whole state at the end of each
           superseded: is.sent.length > was.sent.length,
           withdrawn: is.withdrawn,
         }));
-      const answer = await world.call('GET', `/companies/${company.id}/holdings?asOf=${day}`, guest);
+      const answer = await readAll(company, guest, `asOf=${day}&limit=1`);
+      const files = answer.items.filter(({ withdrawnAt }) => !withdrawnAt);
+      assert.equal(
+        answer.bundleBytes,
+        files.reduce((sum, { fileSizeBytes }) => sum + fileSizeBytes, 0),
+        day,
+      );
       const actual = answer.items.map(({ id, version, status, versions, supersededAt, withdrawnAt }) => ({
         id,
         version,

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Button, ProgressBar, space, Text, useFormat, useT } from '../../components';
-import { bundleBytes, exportBundle, stopExport } from '../../store/evidence/bundle';
+import { exportBundle, stopExport } from '../../store/evidence/bundle';
 import { useEvidence } from '../../store/evidence/hooks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectLanguage } from '../../store/preferences/selectors';
@@ -21,7 +21,7 @@ export function ExportBar({ holdings }) {
     return (
       <Button
         icon="download"
-        label={t('evidence.export.start', { size: format.size(bundleBytes(holdings)) })}
+        label={t('evidence.export.start', { size: format.size(holdings.bundleBytes) })}
         onPress={async () =>
           showOutcome(await dispatch(exportBundle({ companyId, holdings, language, name })))
         }

@@ -1,3 +1,4 @@
+import { HOLDINGS_PAGE_ITEMS } from '@shared-compliance/contract/evidence';
 import { CalendarDate } from '@shared-compliance/contract/fields';
 import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
@@ -48,7 +49,9 @@ export function Holdings() {
   const today = useToday(company.timeZone);
   const chosen = CalendarDate.safeParse(useParams().asOf).data;
   const asOf = chosen && chosen < today ? chosen : undefined;
-  const { data: holdings, failure, retry } = useHoldings(companyId, asOf);
+  const { holdings, failure, retry, loadMore, moreFailure, retryMore } = useHoldings(companyId, asOf);
+  // The end of a long list is too far away to hold the signing key.
+  const isLong = (holdings?.total ?? 0) > HOLDINGS_PAGE_ITEMS;
 
   return (
     <CompanyScreen
@@ -78,24 +81,30 @@ export function Holdings() {
             renderItem={({ item }) => (
               <HoldingRow holding={item} asOf={holdings.asOf} timeZone={company.timeZone} onOpen={open} />
             )}
+            maintainVisibleContentPosition={{ disabled: true }}
+            onEndReached={loadMore}
+            onEndReachedThreshold={2}
             ListHeaderComponent={
-              <View style={styles.summary}>
-                {holdings.items.length > 0 && (
-                  <Text role="status" variant="detail" color="muted">
-                    {t('evidence.held.count', {
-                      count: holdings.items.length,
-                      date: format.calendarDate(holdings.asOf),
-                      timeZone: company.timeZone,
-                    })}
-                  </Text>
-                )}
-                {holdings.takenBack > 0 && (
-                  <Banner
-                    tone="warning"
-                    message={t('evidence.held.takenBack', { count: holdings.takenBack })}
-                  />
-                )}
-              </View>
+              <>
+                <View style={styles.summary}>
+                  {holdings.items.length > 0 && (
+                    <Text role="status" variant="detail" color="muted">
+                      {t('evidence.held.count', {
+                        count: holdings.total,
+                        date: format.calendarDate(holdings.asOf),
+                        timeZone: company.timeZone,
+                      })}
+                    </Text>
+                  )}
+                  {holdings.takenBack > 0 && (
+                    <Banner
+                      tone="warning"
+                      message={t('evidence.held.takenBack', { count: holdings.takenBack })}
+                    />
+                  )}
+                </View>
+                {isLong && <AboutBundle companyId={companyId} />}
+              </>
             }
             ListEmptyComponent={
               <EmptyState
@@ -104,7 +113,22 @@ export function Holdings() {
                 message={t('evidence.held.emptyHelp')}
               />
             }
-            ListFooterComponent={holdings.items.length > 0 ? <AboutBundle companyId={companyId} /> : null}
+            ListFooterComponent={
+              moreFailure ? (
+                <View style={styles.words}>
+                  <Banner
+                    tone="danger"
+                    title={t('evidence.held.moreFailed')}
+                    message={t(reasonFor(moreFailure))}
+                    action={{ label: t('common.retry'), onPress: retryMore }}
+                  />
+                </View>
+              ) : holdings.hasMore ? (
+                <LoadingState label={t('evidence.held.loadingMore')} />
+              ) : holdings.items.length > 0 && !isLong ? (
+                <AboutBundle companyId={companyId} />
+              ) : null
+            }
           />
         ) : failure ? (
           <ErrorState title={t('evidence.held.failed')} message={t(reasonFor(failure))} onRetry={retry} />

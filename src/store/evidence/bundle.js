@@ -7,10 +7,6 @@ import { exportChanged, selectEvidence } from './slice';
 /** @import { Language } from '@shared-compliance/contract/fields' */
 /** @import { Outcome, RootState, Thunk } from '../types' */
 
-/** The size of the PDFs that a bundle would hold. @param {Holdings} holdings */
-export const bundleBytes = ({ items }) =>
-  items.reduce((sum, { withdrawnAt, fileSizeBytes }) => sum + (withdrawnAt ? 0 : fileSizeBytes), 0);
-
 /** @param {string} companyId */
 export const stopExport = (companyId) => exportChanged({ companyId, exporting: null });
 
@@ -24,7 +20,7 @@ export const exportBundle =
   ({ companyId, holdings, language, name }) =>
   async (dispatch, getState) => {
     const id = nanoid();
-    const expectedBytes = bundleBytes(holdings);
+    const expectedBytes = holdings.bundleBytes;
     /** @param {RootState} state */
     const isWanted = (state) => selectEvidence(state, companyId).exporting?.id === id;
     let lastPercent = 0;

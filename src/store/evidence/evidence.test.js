@@ -6,6 +6,7 @@ import { pathAt } from '../../../test/device/device';
 import { exportBundle, stopExport } from './bundle';
 import { checkPickedFile } from './fileCheck';
 import { acknowledge, asEarlier, loadHistory } from './history';
+import { holdingsReader } from './holdings';
 import { askForDocument, takeBackRequest } from './requests';
 import { selectEvidence } from './slice';
 
@@ -92,6 +93,20 @@ test('a picked file is asked about by its hash alone, and its copy is deleted', 
   getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
   expect(await app.dispatch(checkPickedFile(company.id))).toMatchObject({ code: 'dropped' });
 });
+
+test('a refresh of the as-of list reads as far as the guest had scrolled', async () => {
+  const { app, guest, report } = await scene({ live: false });
+  for (let count = 0; count < 51; count++) await world.publish(company, [guest], { file: report.file });
+  const reader = holdingsReader(company.id);
+  const { data: first } = await app.dispatch(reader.read);
+  expect([first.items.length, first.total, first.hasMore]).toEqual([50, 52, true]);
+  const { data: all } = await app.dispatch(reader.more(first));
+  expect([all.items.length, all.until, all.hasMore]).toEqual([52, first.until, false]);
+
+  await world.withdraw(company, report);
+  const { data: fresh } = await app.dispatch(reader.read);
+  expect(fresh.items.at(-1)).toMatchObject({ id: report.id, status: 'withdrawn' });
+}, 120_000);
 
 test('only a bundle that arrived whole, and was not cancelled, is shared', async () => {
   const { app, guest, evidence } = await scene({ live: false });

@@ -1,12 +1,12 @@
-import { listHoldings } from '@shared-compliance/contract/evidence';
 import { listSigningKeys } from '@shared-compliance/contract/signing';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../hooks';
 import { request } from '../request';
 import { loadHistory } from './history';
-import { refreshing } from './refreshing';
+import { holdingsReader } from './holdings';
 import { selectEvidence } from './slice';
 
+/** @import { Holdings } from '@shared-compliance/contract/evidence' */
 /** @import { Outcome, Thunk } from '../types' */
 /** @import { EvidenceState } from './slice' */
 
@@ -63,17 +63,39 @@ export function useHistory(companyId, documentId) {
 }
 
 /** @param {string} companyId @param {string} [asOf] Now by default. */
-export const useHoldings = (companyId, asOf) =>
-  useAnswer(
-    companyId,
-    useMemo(
-      () =>
-        refreshing(companyId, `holdings/${asOf}`, (dispatch) =>
-          dispatch(request(listHoldings, { companyId, params: { id: companyId }, query: { asOf } })),
-        ),
-      [companyId, asOf],
-    ),
+export function useHoldings(companyId, asOf) {
+  const dispatch = useAppDispatch();
+  const reader = useMemo(() => holdingsReader(companyId, asOf), [companyId, asOf]);
+  const { data, failure, retry } = useAnswer(companyId, reader.read);
+  // Later pages belong to the answer that they continue, and go when a refresh replaces it.
+  const [later, setLater] = useState(
+    /** @type {{ base?: Holdings, holdings?: Holdings, failure?: string }} */ ({}),
   );
+  const [wanted, setWanted] = useState({ reader, count: 0 });
+  const { holdings = data, failure: moreFailure } = later.base === data ? later : {};
+  const isShort = Boolean(holdings && wanted.reader === reader && holdings.items.length < wanted.count);
+
+  useEffect(() => {
+    if (!holdings?.hasMore || !isShort || moreFailure) return;
+    let isCurrent = true;
+    void dispatch(reader.more(holdings)).then((outcome) => {
+      if (!isCurrent) return;
+      setLater(
+        outcome.ok ? { base: data, holdings: outcome.data } : { base: data, holdings, failure: outcome.code },
+      );
+    });
+    return () => void (isCurrent = false);
+  }, [dispatch, reader, data, holdings, isShort, moreFailure]);
+
+  return {
+    holdings,
+    failure,
+    retry,
+    moreFailure,
+    loadMore: () => setWanted({ reader, count: (holdings?.items.length ?? 0) + 1 }),
+    retryMore: () => setLater(({ failure: _, ...last }) => last),
+  };
+}
 
 const askForKeys = request(listSigningKeys);
 

@@ -33,9 +33,3 @@ export function holdingAt(document, sent, cites, until) {
     supersededAt: sent.find(({ version }) => version > held.version)?.sentAt ?? null,
   };
 }
-
-/** @param {Holding} holding */
-const sentAt = ({ versions }) => Date.parse(versions[versions.length - 1].sentAt);
-
-/** @param {Holding} a @param {Holding} b */
-export const latestSentFirst = (a, b) => sentAt(b) - sentAt(a) || (a.id < b.id ? -1 : 1);

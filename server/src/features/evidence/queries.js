@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { selectPage } from '../../db/paging.js';
 
 /**
  * @import { DocumentType } from '@shared-compliance/contract/documents'
@@ -22,18 +23,56 @@ export const selectEverSent = (tx, membershipId) =>
   tx.rows(sql`select document_id as id from deliveries where membership_id = ${membershipId}`);
 
 /**
- * Those of the documents that were addressed to the guest at a moment, each with what it is now. That is
- * null for one that has since been taken back, which the guest may no longer read.
- * @param {Tx} tx @param {string} membershipId @param {string[]} documentIds @param {string} until
- * @returns {Promise<(Standing | { id: null })[]>}
+ * What was addressed to a guest at a moment, with the version they held and when it was first sent. `state` is
+ * what the delivery is now: one that has since been `removed` may be counted, but not named.
+ * @param {string} membershipId @param {string} until
  */
-export const selectAddressedAt = (tx, membershipId, documentIds, until) =>
+const addressedAt = (membershipId, until) => sql`
+  select d.document_id as id, d.state, held.version, held.sent_at
+  from deliveries d, lateral (
+    select max(version) as version, (array_agg(at order by version desc, at))[1] as sent_at,
+      max(id) = max(id) filter (where kind = 'sent') as is_addressed
+    from delivery_events
+    where document_id = d.document_id and membership_id = d.membership_id and kind in ('sent', 'removed') and at <= ${until}
+  ) held
+  where d.membership_id = ${membershipId} and held.is_addressed`;
+
+/**
+ * @param {Tx} tx @param {string} membershipId @param {string} until @param {import('../../db/paging.js').Paging} paging
+ * @returns {Promise<{ items: { id: string }[], cursor: string | null, hasMore: boolean }>}
+ */
+export const selectHeldPage = (tx, membershipId, until, paging) =>
+  selectPage(
+    tx,
+    {
+      rows: sql`select id, sent_at from (${addressedAt(membershipId, until)}) held where state <> 'removed'`,
+      order: { sent_at: 'timestamptz', id: 'uuid' },
+      descending: true,
+    },
+    paging,
+  );
+
+/** In the order of the pages, with those since taken back. @param {Tx} tx @param {string} membershipId @param {string} until @returns {Promise<{ id: string }[]>} */
+export const selectAddressed = (tx, membershipId, until) =>
+  tx.rows(sql`select id from (${addressedAt(membershipId, until)}) held order by sent_at desc, id desc`);
+
+/** @param {Tx} tx @param {string} membershipId @param {string} until @returns {Promise<{ total: number, takenBack: number, bundleBytes: number }>} */
+export const countHeld = (tx, membershipId, until) =>
+  tx.row(sql`
+    select count(*) filter (where state <> 'removed') as total, count(*) filter (where state = 'removed') as taken_back,
+      coalesce(sum((
+        select file_size_bytes from document_versions v where v.document_id = held.id and v.version = held.version limit 1
+      )) filter (where state = 'current'), 0) as bundle_bytes
+    from (${addressedAt(membershipId, until)}) held`);
+
+/**
+ * What each document is now, in the order asked. One that has been taken back is left out, since the guest
+ * may no longer read it.
+ * @param {Tx} tx @param {string[]} documentIds @returns {Promise<Standing[]>}
+ */
+export const selectStandings = (tx, documentIds) =>
   tx.rows(sql`
-    select doc.* from unnest(${documentIds}::uuid[]) asked (id)
-    left join lateral (
+    select doc.* from unnest(${documentIds}::uuid[]) with ordinality asked (id, place), lateral (
       select id, type, title, withdrawn_at, withdrawal_reason from documents where id = asked.id limit 1
-    ) doc on true
-    where 'sent' = (
-      select kind from delivery_events
-      where document_id = asked.id and membership_id = ${membershipId} and kind in ('sent', 'removed') and at <= ${until}
-      order by id desc limit 1)`);
+    ) doc
+    order by place`);

@@ -11,8 +11,24 @@ import { renderIndex } from './index-page.js';
  * @import { KeyPair } from '../../signing/queries.js'
  * @import { Evidence } from '../service.js'
  * @typedef {{ path: string, fileKey: string, sha256: string, fileSizeBytes: number }} Pdf
- * @typedef {{ records: Map<string, Buffer>, pdfs: Pdf[] }} Contents
+ * @typedef {Map<string, Buffer>} Records
+ * @typedef {{ records?: Records, pdfs?: Pdf[] }} Part
  */
+
+/** @param {Holding} item @param {number} index */
+const fileOf = (item, index) => (item.withdrawnAt ? null : pdfPathOf(item, index + 1));
+
+/** @param {Evidence['items']} items @param {number} before How many of the bundle's documents come before these. @returns {Pdf[]} */
+export const pdfsOf = (items, before) =>
+  items.flatMap((item, index) => {
+    const path = fileOf(item, before + index);
+    return path
+      ? [{ path, fileKey: item.fileKey, sha256: item.sha256, fileSizeBytes: item.fileSizeBytes }]
+      : [];
+  });
+
+/** What can be sent before any document has been read. @param {KeyPair} key @returns {Records} */
+export const openingOf = (key) => new Map([[FILES.publicKey, Buffer.from(key.publicKey)]]);
 
 /** @param {Evidence} evidence @param {KeyPair} key @param {string} server */
 function statementOf({ asOf, until, createdAt, companyId, parties, items, takenBack }, key, server) {
@@ -34,7 +50,7 @@ function statementOf({ asOf, until, createdAt, companyId, parties, items, takenB
     takenBack,
     documents: items.map((item, index) => ({
       ...Holding.parse(item),
-      file: item.withdrawnAt ? null : pdfPathOf(item, index + 1),
+      file: fileOf(item, index),
     })),
   };
 }
@@ -42,27 +58,24 @@ function statementOf({ asOf, until, createdAt, companyId, parties, items, takenB
 /** @typedef {ReturnType<typeof statementOf>} Statement */
 
 /**
- * What goes into a bundle: its signed records, and the stored PDFs that they vouch for.
+ * The signed records that close a bundle, and vouch for its opening and its PDFs.
  * @param {Evidence} evidence @param {{ key: KeyPair, server: string, language: Language }} issuer
- * @returns {Contents}
+ * @returns {Records}
  */
-export function contentsOf(evidence, { key, server, language }) {
+export function recordsOf(evidence, { key, server, language }) {
   const statement = statementOf(evidence, key, server);
-  const pdfs = statement.documents.flatMap(({ file, sha256, fileSizeBytes }, index) =>
-    file ? [{ path: file, fileKey: evidence.items[index].fileKey, sha256, fileSizeBytes }] : [],
-  );
+  const pdfs = pdfsOf(evidence.items, 0);
 
-  /** @type {Contents['records']} */
+  /** @type {Records} */
   const records = new Map();
   const filesSoFar = () => [
-    ...[...records].map(([path, bytes]) => ({ path, sha256: sha256Of(bytes) })),
+    ...[...records, ...openingOf(key)].map(([path, bytes]) => ({ path, sha256: sha256Of(bytes) })),
     ...pdfs.map(({ path, sha256 }) => ({ path, sha256 })),
   ];
   /** @param {string} path @param {string} text */
   const add = (path, text) => records.set(path, Buffer.from(text));
 
   add(FILES.index, renderIndex(statement, language));
-  add(FILES.publicKey, key.publicKey);
   add(FILES.manifest, `${JSON.stringify({ ...statement, files: filesSoFar() }, null, 2)}\n`);
   add(
     FILES.checksums,
@@ -73,5 +86,5 @@ export function contentsOf(evidence, { key, server, language }) {
   for (const [file, signature] of SIGNED) {
     records.set(signature, sign(null, /** @type {Buffer} */ (records.get(file)), key.privateKey));
   }
-  return { records, pdfs };
+  return records;
 }

@@ -4,7 +4,7 @@ import { ZipFile } from 'yazl';
 
 /**
  * @import { Storage } from '../../../adapters/storage.js'
- * @import { Contents, Pdf } from './contents.js'
+ * @import { Part, Pdf } from './contents.js'
  */
 
 /** A stored PDF's bytes, which end in an error unless they are those that were signed for. @param {Storage} storage @param {Pdf} pdf */
@@ -22,9 +22,9 @@ async function* checkedBytes(storage, { fileKey, sha256 }) {
 /**
  * Opens one PDF at a time, as fast as the reader takes them. A failure destroys the stream before the
  * ZIP's closing directory is written, so what arrived cannot pass for a whole archive.
- * @param {Storage} storage @param {Contents} contents @param {Date} mtime @param {(error: Error) => void} report
+ * @param {Storage} storage @param {AsyncIterable<Part>} parts @param {Date} mtime @param {(error: Error) => void} report
  */
-export function streamZip(storage, { records, pdfs }, mtime, report) {
+export function streamZip(storage, parts, mtime, report) {
   const zip = new ZipFile();
   const output = /** @type {Readable} */ (zip.outputStream);
   /** @type {Readable | undefined} */
@@ -37,8 +37,8 @@ export function streamZip(storage, { records, pdfs }, mtime, report) {
   zip.on('error', fail);
   output.on('close', () => reading?.destroy());
 
-  for (const [path, bytes] of records) zip.addBuffer(bytes, path, { mtime });
-  for (const pdf of pdfs) {
+  /** @param {Pdf} pdf */
+  function addPdf(pdf) {
     // PDFs are compressed already.
     zip.addReadStreamLazy(pdf.path, { mtime, compress: false, size: pdf.fileSizeBytes }, (give) => {
       if (output.destroyed) return;
@@ -46,6 +46,14 @@ export function streamZip(storage, { records, pdfs }, mtime, report) {
       give(null, reading);
     });
   }
-  zip.end();
+  async function addAll() {
+    for await (const { records = [], pdfs = [] } of parts) {
+      if (output.destroyed) return;
+      for (const [path, bytes] of records) zip.addBuffer(bytes, path, { mtime });
+      for (const pdf of pdfs) addPdf(pdf);
+    }
+    zip.end();
+  }
+  addAll().catch(fail);
   return output;
 }
