@@ -229,8 +229,9 @@ test('a long as-of list loads as it is scrolled, and a page that failed can be t
   await page.route(laterPages, (route) => route.fulfill({ json: {} }));
   await page.goto(new URL(`/app/c/${company.id}/evidence/held`, page.url()).href);
   await expect(app.text(/^55 documents by the end of/)).toBeVisible();
-  const scrollTo = (target) =>
+  const scrollTo = (target, first = async () => {}) =>
     expect(async () => {
+      await first();
       await page.mouse.move(200, 400);
       await page.mouse.wheel(0, 5000);
       await expect(target).toBeInViewport({ timeout: 500 });
@@ -238,6 +239,6 @@ test('a long as-of list loads as it is scrolled, and a page that failed can be t
   await scrollTo(app.text('More documents could not be loaded'));
   await page.unroute(laterPages);
   // A sync that comes first tries the page again by itself.
-  await app.button('Try again').evaluateAll((buttons) => buttons.at(-1)?.click());
-  await scrollTo(app.button(/Oldest report.*was current/));
+  const retry = () => app.button('Try again').evaluateAll((buttons) => buttons.at(-1)?.click());
+  await scrollTo(app.button(/Oldest report.*was current/), retry);
 });

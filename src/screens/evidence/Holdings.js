@@ -25,18 +25,10 @@ import { ExportBar } from './ExportBar';
 import { HoldingRow } from './HoldingRow';
 
 /** @param {{ companyId: string }} props */
-function AboutBundle({ companyId }) {
+function SigningKey({ companyId }) {
   const t = useT();
-  const styles = useStyles();
   const key = useSigningKey(companyId);
-  return (
-    <View style={styles.words}>
-      <Text variant="detail" color="muted">
-        {t('evidence.export.about')} {t('evidence.proves')}
-      </Text>
-      {key && <Record compact tabular label={t('evidence.export.key')} value={key.fingerprint} />}
-    </View>
-  );
+  return key ? <Record compact tabular label={t('evidence.export.key')} value={key.fingerprint} /> : null;
 }
 
 export function Holdings() {
@@ -85,26 +77,24 @@ export function Holdings() {
             onEndReached={loadMore}
             onEndReachedThreshold={2}
             ListHeaderComponent={
-              <>
-                <View style={styles.summary}>
-                  {holdings.items.length > 0 && (
-                    <Text role="status" variant="detail" color="muted">
-                      {t('evidence.held.count', {
-                        count: holdings.total,
-                        date: format.calendarDate(holdings.asOf),
-                        timeZone: company.timeZone,
-                      })}
-                    </Text>
-                  )}
-                  {holdings.takenBack > 0 && (
-                    <Banner
-                      tone="warning"
-                      message={t('evidence.held.takenBack', { count: holdings.takenBack })}
-                    />
-                  )}
-                </View>
-                {isLong && <AboutBundle companyId={companyId} />}
-              </>
+              <View style={styles.summary}>
+                {holdings.items.length > 0 && (
+                  <Text role="status" variant="detail" color="muted">
+                    {t('evidence.held.count', {
+                      count: holdings.total,
+                      date: format.calendarDate(holdings.asOf),
+                      timeZone: company.timeZone,
+                    })}
+                  </Text>
+                )}
+                {isLong && <SigningKey companyId={companyId} />}
+                {holdings.takenBack > 0 && (
+                  <Banner
+                    tone="warning"
+                    message={t('evidence.held.takenBack', { count: holdings.takenBack })}
+                  />
+                )}
+              </View>
             }
             ListEmptyComponent={
               <EmptyState
@@ -125,8 +115,13 @@ export function Holdings() {
                 </View>
               ) : holdings.hasMore ? (
                 <LoadingState label={t('evidence.held.loadingMore')} />
-              ) : holdings.items.length > 0 && !isLong ? (
-                <AboutBundle companyId={companyId} />
+              ) : holdings.items.length > 0 ? (
+                <View style={styles.words}>
+                  <Text variant="detail" color="muted">
+                    {t('evidence.export.about')} {t('evidence.proves')}
+                  </Text>
+                  {!isLong && <SigningKey companyId={companyId} />}
+                </View>
               ) : null
             }
           />
