@@ -1,10 +1,13 @@
+import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import {
   Badge,
   Button,
+  COLUMN_WIDTH,
   EmptyState,
   ErrorState,
   LoadingState,
+  OrderedCell,
   Row,
   Sheet,
   space,
@@ -89,6 +92,7 @@ export function Requests() {
   const requests = useEvidence(useMembership().companyId, 'requests');
   return (
     <CompanyScreen
+      scroll={!requests?.length}
       title={t('evidence.requests.title')}
       actions={refresh.button}
       refreshControl={refresh.control}
@@ -103,17 +107,36 @@ export function Requests() {
       ) : requests.length === 0 ? (
         <EmptyState title={t('evidence.requests.empty')} message={t('evidence.requests.emptyHelp')} />
       ) : (
-        <Sheet>
-          {requests.map((request) => (
-            <RequestRow key={request.id} request={request} />
-          ))}
-        </Sheet>
+        <FlashList
+          tabIndex={0}
+          data={requests}
+          CellRendererComponent={OrderedCell}
+          keyExtractor={({ id }) => id}
+          // Holding the first row in place would hide a new request above it.
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshControl={refresh.control}
+          contentContainerStyle={styles.list}
+          renderItem={({ item }) => (
+            <View style={styles.column}>
+              <Sheet>
+                <RequestRow request={item} />
+              </Sheet>
+            </View>
+          )}
+        />
       )}
     </CompanyScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  list: { padding: space.lg },
+  column: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH - 2 * space.lg,
+    alignSelf: 'center',
+    paddingBottom: space.sm,
+  },
   state: {
     flexDirection: 'row',
     flexWrap: 'wrap',
