@@ -41,7 +41,10 @@ export function Holdings() {
   const today = useToday(company.timeZone);
   const chosen = CalendarDate.safeParse(useParams().asOf).data;
   const asOf = chosen && chosen < today ? chosen : undefined;
-  const { holdings, failure, retry, loadMore, moreFailure, retryMore } = useHoldings(companyId, asOf);
+  const { holdings, failure, retry, loadMore, isLoadingMore, moreFailure, retryMore } = useHoldings(
+    companyId,
+    asOf,
+  );
   // The end of a long list is too far away to hold the signing key.
   const isLong = (holdings?.total ?? 0) > HOLDINGS_PAGE_ITEMS;
 
@@ -113,9 +116,9 @@ export function Holdings() {
                     action={{ label: t('common.retry'), onPress: retryMore }}
                   />
                 </View>
-              ) : holdings.hasMore ? (
+              ) : isLoadingMore ? (
                 <LoadingState label={t('evidence.held.loadingMore')} />
-              ) : holdings.items.length > 0 ? (
+              ) : !holdings.hasMore && holdings.items.length > 0 ? (
                 <View style={styles.words}>
                   <Text variant="detail" color="muted">
                     {t('evidence.export.about')} {t('evidence.proves')}

@@ -73,10 +73,12 @@ export function useHoldings(companyId, asOf) {
   );
   const [wanted, setWanted] = useState({ reader, count: 0 });
   const { holdings = data, failure: moreFailure } = later.base === data ? later : {};
-  const isShort = Boolean(holdings && wanted.reader === reader && holdings.items.length < wanted.count);
+  const isShort = Boolean(
+    holdings?.hasMore && wanted.reader === reader && holdings.items.length < wanted.count,
+  );
 
   useEffect(() => {
-    if (!holdings?.hasMore || !isShort || moreFailure) return;
+    if (!holdings || !isShort || moreFailure) return;
     let isCurrent = true;
     void dispatch(reader.more(holdings)).then((outcome) => {
       if (!isCurrent) return;
@@ -92,6 +94,7 @@ export function useHoldings(companyId, asOf) {
     failure,
     retry,
     moreFailure,
+    isLoadingMore: isShort,
     loadMore: () => setWanted({ reader, count: (holdings?.items.length ?? 0) + 1 }),
     retryMore: () => setLater(({ failure: _, ...last }) => last),
   };
