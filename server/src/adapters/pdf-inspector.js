@@ -12,28 +12,39 @@ const CAUSES = {
 
 /** @typedef {{ pageCount: number } | { fault: keyof typeof CAUSES }} Verdict */
 
-/** Opens uploads in worker threads, so that a slow or hostile file cannot stall requests. */
+/**
+ * Opens uploads in a worker thread, so that a slow or hostile file cannot stall requests. One thread is
+ * enough, since a file takes milliseconds, and each copy of PDFium costs over 100 MB.
+ */
 export function createPdfInspector() {
   const pool = new Piscina({
     filename: new URL('./pdf-worker.js', import.meta.url).href,
     minThreads: 0,
-    maxThreads: 2,
+    maxThreads: 1,
     idleTimeout: 60_000,
   });
+  /** Files take turns here, so that none is timed while it waits for another. @type {Promise<unknown>} */
+  let turn = Promise.resolve();
+
+  /** @param {string} path @returns {Promise<Verdict>} */
+  function judge(path) {
+    const signal = AbortSignal.timeout(TIME_LIMIT_SECONDS * 1000);
+    return pool.run(path, { signal }).catch((error) => {
+      if (!signal.aborted) throw error;
+      throw new Refusal(
+        'pdf_unreadable',
+        `This PDF did not open within ${TIME_LIMIT_SECONDS} seconds.`,
+        'file',
+      );
+    });
+  }
 
   return {
     /** Refuses a file that a guest could not read. @param {string} path */
     async inspect(path) {
-      const signal = AbortSignal.timeout(TIME_LIMIT_SECONDS * 1000);
-      /** @type {Verdict} */
-      const verdict = await pool.run(path, { signal }).catch((error) => {
-        if (!signal.aborted) throw error;
-        throw new Refusal(
-          'pdf_unreadable',
-          `This PDF did not open within ${TIME_LIMIT_SECONDS} seconds.`,
-          'file',
-        );
-      });
+      const judged = turn.then(() => judge(path));
+      turn = judged.catch(() => {});
+      const verdict = await judged;
       if ('fault' in verdict) throw new Refusal(verdict.fault, CAUSES[verdict.fault], 'file');
       return verdict;
     },
