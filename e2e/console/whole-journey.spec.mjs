@@ -168,7 +168,7 @@ test('from an empty database, a supplier sets up, publishes, hosts a visit, repl
   await test.step('the audit log holds it all', async () => {
     await openPage(host, 'Company');
     await button(host, 'Audit log').click();
-    for (const action of ['Customer revoked', 'Document withdrawn', 'Visit planned', 'Customer imported'])
+    for (const action of ['Customer revoked', 'Document withdrawn', 'Visit planned', 'Customers imported'])
       await expect(row(host, action)).toContainText('Hana Host');
   });
   await phone.close();
