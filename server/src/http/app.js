@@ -1,5 +1,6 @@
 import cookie from '@fastify/cookie';
 
+import multipart from '@fastify/multipart';
 import { Refusal } from '@shared-compliance/contract/errors';
 import { JSON_BODY_MAX_BYTES } from '@shared-compliance/contract/limits';
 import Fastify from 'fastify';
@@ -60,7 +61,7 @@ export async function buildApp(ctx) {
   );
 
   await app.register(cookie, { hook: false });
-
+  await app.register(multipart);
   app.addHook('onRequest', (_request, reply, done) => {
     reply.headers(DEFAULT_HEADERS);
     done();

@@ -10,14 +10,7 @@ function securityHeaders() {
     removeHeader() {},
   };
   const directives = { defaultSrc: ["'none'"], frameAncestors: ["'self'"] };
-  const middleware = helmet({
-    contentSecurityPolicy: { useDefaults: false, directives },
-    // These address only browsers and plug-ins that cannot run the app; frame-ancestors replaces the last.
-    xDownloadOptions: false,
-    xPermittedCrossDomainPolicies: false,
-    xXssProtection: false,
-    xFrameOptions: false,
-  });
+  const middleware = helmet({ contentSecurityPolicy: { useDefaults: false, directives } });
   middleware(/** @type {never} */ ({}), /** @type {never} */ (recorder), () => {});
   return headers;
 }

@@ -1,4 +1,3 @@
-import multipart from '@fastify/multipart';
 import { Refusal } from '@shared-compliance/contract/errors';
 import { Id } from '@shared-compliance/contract/fields';
 import { REVALIDATED } from '@shared-compliance/contract/revalidated';
@@ -11,7 +10,7 @@ import { revalidate } from './revalidate.js';
 
 /**
  * @import { Parsed, Route } from '@shared-compliance/contract/route'
- * @import { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify'
+ * @import { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
  * @import { Context } from '../context.js'
  * @import { CallerTx, Credential } from '../db/database.js'
  */
@@ -71,8 +70,7 @@ export function createRouter(app, ctx) {
     const status = route.status ?? (route.reply || route.produces ? 200 : 204);
     routes.push(route);
 
-    /** @type {RouteOptions} */
-    const options = {
+    app.route({
       method: route.method,
       url: route.path,
       ...(REVALIDATED.has(route) && { onSend: revalidate }),
@@ -103,12 +101,6 @@ export function createRouter(app, ctx) {
         reply.type('application/json; charset=utf-8');
         return typeof answer === 'string' ? answer : JSON.stringify(route.reply.parse(answer));
       },
-    };
-    // The multipart plugin's hooks run on every request in its scope, so only uploads are in it.
-    if (!route.form) return void app.route(options);
-    app.register(async (scope) => {
-      await scope.register(multipart);
-      scope.route(options);
     });
   }
 
